@@ -1,0 +1,24 @@
+const ESM_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@rn-primitives",
+  "lucide-react-native",
+  "standard-navigation",
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: "react-native-worklets/jest/resolver.js",
+    testMatch: ["**/__tests__/*.test.ts?(x)"],
+    testEnvironment: "<rootDir>/test/environment.js",
+    setupFiles: ["<rootDir>/test/fakeDevice.ts"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join("|")})`],
+  })),
+};

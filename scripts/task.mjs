@@ -1,0 +1,52 @@
+// The commands behind package.json's scripts. Each installs what it needs.
+import { run } from "./run.mjs";
+import {
+  installBrowser,
+  installNodeSqlite,
+  installPackages,
+} from "./setUp.mjs";
+
+const [name = "", ...rest] = process.argv.slice(2);
+const args = rest.map((arg) => JSON.stringify(arg)).join(" ");
+
+const buildWeb = () => run("expo export --platform web --output-dir dist");
+
+/** @type {Record<string, () => void>} */
+const tasks = {
+  start() {
+    run(`expo start --dev-client ${args}`, { APP_VARIANT: "development" });
+  },
+  build: buildWeb,
+  test() {
+    installNodeSqlite();
+    installBrowser();
+    run("prettier --check .");
+    run("eslint --max-warnings 0 .");
+    run("tsc");
+    run("jest");
+    // Hermes' compiler ships for x64 Linux, but not for Arm Linux.
+    const isArmLinux = process.platform === "linux" && process.arch === "arm64";
+    run(
+      `expo export -p android -p ios --output-dir build/phones ${isArmLinux ? "--no-bytecode" : ""}`,
+    );
+    buildWeb();
+    run("playwright test");
+  },
+  soak() {
+    installNodeSqlite();
+    installBrowser();
+    run("jest --selectProjects ios --testPathPattern gigModel", { SOAK: "1" });
+    buildWeb();
+    run("playwright test kill", { SOAK: "1" });
+  },
+  bench() {
+    installBrowser();
+    buildWeb();
+    run(`tsx bench/index.ts ${args}`);
+  },
+};
+
+const task = tasks[name];
+if (!task) throw new Error(`No task is named "${name}"`);
+installPackages();
+task();
