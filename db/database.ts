@@ -1,0 +1,67 @@
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite's connection that queries use. */
+export type Sql = {
+  execAsync(source: string): Promise<void>;
+  runAsync(source: string, params: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
+  getFirstAsync<Row>(source: string, params: SqlValue[]): Promise<Row | null>;
+};
+
+export type Connection = Sql & { isInTransactionAsync(): Promise<boolean> };
+
+type Job<T> = (sql: Sql) => Promise<T>;
+
+export type Database = ReturnType<typeof createDatabase>;
+
+/**
+ * One connection behind one queue. expo-sqlite's own transactions would let
+ * an overlapping query join, and so see or roll back another's half-done work.
+ */
+export function createDatabase(connection: Connection) {
+  const listeners = new Set<() => void>();
+  let queue: Promise<unknown> = Promise.resolve();
+  let mayBeInTransaction = false;
+
+  async function rollBackLeftovers() {
+    if (!mayBeInTransaction) return;
+    // SQLite rolls back by itself after some errors, such as a full disk.
+    if (await connection.isInTransactionAsync()) {
+      await connection.execAsync("ROLLBACK");
+    }
+    mayBeInTransaction = false;
+  }
+
+  function enqueue<T>(job: Job<T>): Promise<T> {
+    const result = queue.then(rollBackLeftovers).then(() => job(connection));
+    // If this rollback fails too, the next job tries it again before it runs.
+    queue = result.catch(rollBackLeftovers).catch(() => {});
+    return result;
+  }
+
+  async function inTransaction<T>(job: Job<T>): Promise<T> {
+    mayBeInTransaction = true;
+    await connection.execAsync("BEGIN IMMEDIATE");
+    const result = await job(connection);
+    await connection.execAsync("COMMIT");
+    mayBeInTransaction = false;
+    return result;
+  }
+
+  return {
+    /** No write runs during the job, so its queries see one snapshot. */
+    read: enqueue,
+
+    /** A quiet write changes nothing that a list shows, and tells no listener. */
+    async write<T>(job: Job<T>, { isQuiet = false } = {}): Promise<T> {
+      const result = await enqueue(() => inTransaction(job));
+      if (!isQuiet) listeners.forEach((listener) => listener());
+      return result;
+    },
+
+    onChange(listener: () => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { Refusal } from "@/lib/errors";
+import { createDatabase, type Connection, type Database } from "./database";
+import { GUARDS_V1 } from "./guards";
+import { TABLES_V1 } from "./schema";
+import { VIEWS } from "./views";
+
+/** Append only: step n takes a database from version n to n + 1. */
+const MIGRATIONS = [TABLES_V1 + GUARDS_V1];
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+/** Sets up a freshly opened connection, and brings its schema up to date. */
+export async function prepareDatabase(
+  connection: Connection,
+  journalMode: "WAL" | "DELETE",
+): Promise<Database> {
+  // Read first: even a change of journal mode would write to the file.
+  const row = await connection.getFirstAsync<{ user_version: number }>(
+    "PRAGMA user_version",
+    [],
+  );
+  const version = row?.user_version ?? 0;
+  if (version > SCHEMA_VERSION) {
+    throw new Refusal(
+      "Your data was saved by a newer version of this app. Update the app to open it.",
+    );
+  }
+
+  // The large cache keeps a big restore's time in step with its size.
+  await connection.execAsync(`
+    PRAGMA journal_mode = ${journalMode};
+    PRAGMA synchronous = FULL;
+    PRAGMA foreign_keys = ON;
+    PRAGMA temp_store = MEMORY;
+    PRAGMA cache_size = -65536;
+  `);
+  const database = createDatabase(connection);
+  if (version < SCHEMA_VERSION) {
+    await database.write((sql) =>
+      sql.execAsync(`
+        ${MIGRATIONS.slice(version).join("\n")}
+        PRAGMA user_version = ${SCHEMA_VERSION};
+      `),
+    );
+  }
+  await connection.execAsync(VIEWS);
+  return database;
+}

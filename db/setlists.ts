@@ -1,0 +1,81 @@
+import { stampsForSave } from "@/lib/records/revision";
+import type {
+  PlannedEntry,
+  SetEntry,
+  Setlist,
+  SetlistDraft,
+  SetPlan,
+  SetSummary,
+} from "@/lib/records/setlist";
+import { sortKey } from "@/lib/search";
+import type { Sql } from "./database";
+import { deleteRowsOf, insertRows } from "./rows";
+
+const SELECT_SETLISTS = `
+  SELECT id, name, eventName, eventAt, venueName, venueNotes, targetSec,
+    createdAt, updatedAt
+  FROM setlists`;
+
+function getSetlist(sql: Sql, id: string) {
+  return sql.getFirstAsync<Setlist>(`${SELECT_SETLISTS} WHERE id = ?`, [id]);
+}
+
+export function getAllSetlists(sql: Sql) {
+  return sql.getAllAsync<Setlist>(
+    `${SELECT_SETLISTS} ORDER BY sortKey, id`,
+    [],
+  );
+}
+
+export async function getSetPlan(
+  sql: Sql,
+  id: string,
+): Promise<SetPlan | null> {
+  const set = await getSetlist(sql, id);
+  if (!set) return null;
+  const entries = await sql.getAllAsync<PlannedEntry>(
+    "SELECT * FROM plannedEntries WHERE setId = ? ORDER BY position",
+    [id],
+  );
+  return { ...set, entries };
+}
+
+export function listSets(sql: Sql, limit: number) {
+  return sql.getAllAsync<SetSummary>(
+    `SELECT id, name, eventAt, venueName, targetSec,
+       (SELECT count(*) FROM entries WHERE setId = setlists.id) AS entryCount,
+       (SELECT coalesce(sum(durationSec), 0) FROM plannedEntries
+        WHERE setId = setlists.id) AS plannedSec
+     FROM setlists ORDER BY sortKey LIMIT ?`,
+    [limit],
+  );
+}
+
+/** Adds or overwrites sets as they are, each with its whole entry list. */
+export async function putSetlists(
+  sql: Sql,
+  setlists: Setlist[],
+  entries: SetEntry[],
+) {
+  const rows = setlists.map((set) => ({ ...set, sortKey: sortKey(set.name) }));
+  await insertRows(sql, "setlists", rows, { updatesSameId: true });
+  await deleteRowsOf(sql, "entries", "setId", setlists);
+  await insertRows(sql, "entries", entries);
+}
+
+export async function saveSetlist(
+  sql: Sql,
+  { entries, ...set }: SetlistDraft,
+  nowMs: number,
+) {
+  const stamps = stampsForSave(await getSetlist(sql, set.id), nowMs);
+  await putSetlists(
+    sql,
+    [{ ...set, ...stamps }],
+    entries.map((entry, position) => ({ ...entry, setId: set.id, position })),
+  );
+}
+
+export async function deleteSetlist(sql: Sql, id: string) {
+  await sql.runAsync("DELETE FROM setlists WHERE id = ?", [id]);
+}

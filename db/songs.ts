@@ -1,0 +1,103 @@
+import { instantAfter, stampsForSave } from "@/lib/records/revision";
+import type { Song, SongDraft, SongSummary } from "@/lib/records/song";
+import { fold, searchWords, sortKey, tagKey } from "@/lib/search";
+import type { Sql } from "./database";
+import { deleteRowsOf, insertRows } from "./rows";
+
+const SELECT_SONGS = `
+  SELECT id, title, artist, key, bpm, targetSec, tags, notes, cue,
+    createdAt, updatedAt
+  FROM songs`;
+
+type SongRow = Omit<Song, "tags"> & { tags: string };
+
+const toSong = (row: SongRow): Song => ({
+  ...row,
+  tags: JSON.parse(row.tags) as string[],
+});
+
+export async function getSong(sql: Sql, id: string): Promise<Song | null> {
+  const row = await sql.getFirstAsync<SongRow>(`${SELECT_SONGS} WHERE id = ?`, [
+    id,
+  ]);
+  return row && toSong(row);
+}
+
+export async function getAllSongs(sql: Sql): Promise<Song[]> {
+  const source = `${SELECT_SONGS} ORDER BY sortKey, searchText, id`;
+  return (await sql.getAllAsync<SongRow>(source, [])).map(toSong);
+}
+
+export function listSongs(
+  sql: Sql,
+  limit: number,
+  query: string,
+  tag: string | null,
+) {
+  const words = [...new Set(searchWords(query))];
+  // instr, unlike LIKE, has no wildcards.
+  const conditions = words.map(() => "instr(searchText, ?)");
+  if (tag !== null) {
+    conditions.push("id IN (SELECT songId FROM songTags WHERE tagKey = ?)");
+  }
+  return sql.getAllAsync<SongSummary>(
+    `SELECT id, title, artist, key, bpm, targetSec FROM songs
+     WHERE ${conditions.join(" AND ") || "TRUE"}
+     ORDER BY sortKey, searchText LIMIT ?`,
+    [...words, ...(tag === null ? [] : [tagKey(tag)]), limit],
+  );
+}
+
+export async function listTags(sql: Sql): Promise<string[]> {
+  const rows = await sql.getAllAsync<{ tag: string }>(
+    "SELECT min(tag) AS tag FROM songTags GROUP BY tagKey",
+    [],
+  );
+  return rows
+    .map(({ tag }) => tag)
+    .sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
+}
+
+/** Adds or overwrites songs as they are, with what search derives from them. */
+export async function putSongs(sql: Sql, songs: Song[]) {
+  const rows = songs.map((song) => ({
+    ...song,
+    tags: JSON.stringify(song.tags),
+    sortKey: sortKey(song.title),
+    searchText: fold([song.title, song.artist, ...song.tags].join("\n")),
+  }));
+  const tagRows = songs.flatMap(({ id, tags }) =>
+    Array.from(
+      new Map(tags.map((tag) => [tagKey(tag), tag])),
+      ([key, tag]) => ({ tagKey: key, songId: id, tag }),
+    ),
+  );
+  await insertRows(sql, "songs", rows, { updatesSameId: true });
+  await deleteRowsOf(sql, "songTags", "songId", songs);
+  await insertRows(sql, "songTags", tagRows);
+}
+
+export async function saveSong(sql: Sql, draft: SongDraft, nowMs: number) {
+  const stamps = stampsForSave(await getSong(sql, draft.id), nowMs);
+  await putSongs(sql, [{ ...draft, ...stamps }]);
+}
+
+export function listSetsUsing(sql: Sql, songId: string) {
+  return sql.getAllAsync<{ id: string; name: string; updatedAt: string }>(
+    `SELECT id, name, updatedAt FROM setlists
+     WHERE id IN (SELECT setId FROM entries WHERE songId = ?) ORDER BY sortKey`,
+    [songId],
+  );
+}
+
+/** Also takes the song out of its sets, which counts as a change to each. */
+export async function deleteSong(sql: Sql, id: string, nowMs: number) {
+  for (const set of await listSetsUsing(sql, id)) {
+    await sql.runAsync("UPDATE setlists SET updatedAt = ? WHERE id = ?", [
+      instantAfter(set.updatedAt, nowMs),
+      set.id,
+    ]);
+  }
+  await sql.runAsync("DELETE FROM entries WHERE songId = ?", [id]);
+  await sql.runAsync("DELETE FROM songs WHERE id = ?", [id]);
+}

@@ -1,0 +1,25 @@
+import { UNLABELLED_BREAK } from "@/lib/records/setlist";
+
+// Rules that several queries share. They are temporary views, made at each
+// launch, so that changing one needs no migration.
+export const VIEWS = `
+CREATE TEMP VIEW IF NOT EXISTS plannedEntries AS
+SELECT entries.*,
+  coalesce(songs.title, nullif(breakLabel, ''), '${UNLABELLED_BREAK}') AS title,
+  songs.artist, songs.key, songs.bpm, songs.cue,
+  songs.targetSec AS songSec,
+  coalesce(plannedSec, songs.targetSec) AS durationSec
+FROM entries LEFT JOIN songs ON songs.id = songId;
+
+CREATE TEMP VIEW IF NOT EXISTS effectiveEntries AS
+SELECT entry.*,
+  coalesce(newest.newSec, entry.actualSec) AS effectiveSec,
+  newest.reason AS correctionReason,
+  newest.at AS correctedAt
+FROM perfEntries AS entry
+LEFT JOIN corrections AS newest ON newest.id = (
+  SELECT id FROM corrections
+  WHERE performanceId = entry.performanceId AND perfEntryId = entry.id
+  ORDER BY julianday(at) DESC, id DESC LIMIT 1
+);
+`;

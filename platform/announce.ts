@@ -1,0 +1,6 @@
+import { AccessibilityInfo } from "react-native";
+
+/** Has a screen reader, if one is on, say the text. */
+export function announce(text: string): void {
+  AccessibilityInfo.announceForAccessibility(text);
+}

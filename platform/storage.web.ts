@@ -1,0 +1,40 @@
+import { Refusal } from "@/lib/errors";
+
+/** expo-sqlite's web build cannot reopen a database in WAL mode. */
+export const JOURNAL_MODE = "DELETE";
+
+/** Long enough for a page that is being reloaded to let go. */
+const WAIT_FOR_LOCK_MS = 1500;
+
+/**
+ * Holds a lock for the page's life. Only one page can open the database, and
+ * the lock also keeps this one out of the back-forward cache, where it would
+ * block the next.
+ */
+export function claimStorage(): Promise<void> {
+  if (!window.isSecureContext) {
+    throw new Refusal(
+      "This browser stores data only for pages on https or localhost. Open the app from such an address.",
+    );
+  }
+  // Asks the browser not to evict the data. A refusal leaves nothing to do.
+  navigator.storage.persist().catch(() => {});
+
+  return new Promise((resolve, reject) => {
+    const signal = AbortSignal.timeout(WAIT_FOR_LOCK_MS);
+    navigator.locks
+      .request("setlist-database", { signal }, () => {
+        resolve();
+        return new Promise(() => {});
+      })
+      .catch((error: unknown) =>
+        reject(
+          signal.aborted
+            ? new Refusal(
+                "The app is already open in another tab. Use that tab, or close it and reload this one.",
+              )
+            : error,
+        ),
+      );
+  });
+}

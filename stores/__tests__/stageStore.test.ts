@@ -1,0 +1,118 @@
+import { saveSetlist } from "@/db/setlists";
+import { Phone } from "@/test/phone";
+import { NOW, setDraft } from "@/test/records";
+
+test("the screen and the haptic follow the commit", async () => {
+  const phone = await Phone.performing([60, 60]);
+  await phone.wait(1000);
+  const atCommit = [];
+  phone.connection.intercept = (source, work) => {
+    if (source === "COMMIT") {
+      atCommit.push([phone.live.timer.position, phone.haptics]);
+    }
+    return work();
+  };
+  await phone.tap("complete_entry");
+  expect(atCommit).toEqual([[0, 0]]);
+  expect([phone.live.timer.position, phone.haptics]).toEqual([1, 1]);
+});
+
+test("a tap keeps its own time through a slow commit", async () => {
+  const phone = await Phone.performing([60, 60]);
+  await phone.wait(1000);
+  phone.atStatement(0, (work) => {
+    phone.freeze(1500);
+    return work();
+  });
+  await phone.tap("complete_entry");
+  expect(phone.stored().trail[1]).toEqual(["complete_entry", 0, 1000]);
+  expect(phone.live.readout.countdownSec).toBe(59);
+});
+
+test("a stale command writes nothing", async () => {
+  const phone = await Phone.performing([60, 60, 60]);
+  await phone.wait(1000);
+  await Promise.all([phone.stage.tap("skip", 1), phone.stage.tap("pause", 1)]);
+  await phone.wait(1000);
+  await phone.stage.tap("skip", 1);
+  expect(phone.stored().trail.slice(1)).toEqual([["skip", 0, 1000]]);
+});
+
+test("neither a second performance nor an empty set starts", async () => {
+  const phone = await Phone.performing([60]);
+  await phone.wait(1000);
+  await expect(phone.start()).rejects.toThrow("still running");
+  await phone.tap("abort");
+  await phone.database.write((sql) =>
+    saveSetlist(sql, setDraft("Friday", []), NOW),
+  );
+  await expect(phone.start()).rejects.toThrow("no entries");
+  expect(phone.rows("SELECT count(*) FROM performances")).toEqual([[1]]);
+});
+
+test("the first tick after three silent minutes shows the right time", async () => {
+  const phone = await Phone.performing([240]);
+  phone.freeze(180_000);
+  await phone.tick();
+  expect(phone.live.readout.countdownSec).toBe(60);
+});
+
+test("it wakes once a second, running or paused, and never after the end", async () => {
+  const phone = await Phone.performing([600]);
+  for (const type of ["pause", "resume"]) {
+    await phone.wait(1300);
+    await phone.tap(type);
+    await phone.wait(1000);
+    phone.wakeUps = 0;
+    await phone.wait(60_000);
+    expect(phone.wakeUps).toBe(60);
+  }
+  await phone.tap("abort");
+  expect([phone.timers.size, phone.listeners.size]).toEqual([0, 0]);
+  expect(phone.rows("SELECT * FROM checkpoint")).toEqual([]);
+});
+
+test.each([
+  ["forward counts as time", 3_600_000, 3610, 3_600_000],
+  ["backward counts as none", -3_600_000, 10, 0],
+])("a clock moved while away: %s", async (_, movedMs, elapsedSec, awayMs) => {
+  const killed = await Phone.performing([240]);
+  await killed.wait(10_000);
+  await killed.kill(movedMs);
+  expect(killed.live).toMatchObject({ awayMs, readout: { elapsedSec } });
+
+  const slept = await Phone.performing([240]);
+  await slept.wait(10_000);
+  await slept.sleep(movedMs);
+  expect(slept.live.readout.elapsedSec).toBe(elapsedSec);
+});
+
+test("without a checkpoint, restore counts from the last event", async () => {
+  const phone = await Phone.performing([240, 240]);
+  await phone.wait(10_000);
+  await phone.tap("skip");
+  await phone.wait(20_000);
+  phone.raw.exec("DELETE FROM checkpoint");
+  await phone.kill(30_000);
+  expect(phone.live.readout.countdownSec).toBe(190);
+});
+
+test("two hours of jitter between the clocks gain no time", async () => {
+  const phone = await Phone.performing([3600]);
+  for (let second = 0; second < 7200; second++) {
+    phone.wallMs += second % 2 ? -3 : 3;
+    await phone.wait(1000);
+  }
+  expect(phone.live.timeMs).toBe(7_200_000);
+});
+
+test("rebuild replaces a corrupted state with the trail's", async () => {
+  const phone = await Phone.performing([60, 60]);
+  await phone.wait(1000);
+  await phone.tap("skip");
+  await phone.wait(2000);
+  phone.live.timer.position = 7;
+  await phone.stage.rebuild();
+  expect(phone.live.timer.position).toBe(1);
+  expect(phone.live.readout.countdownSec).toBe(58);
+});

@@ -1,0 +1,14 @@
+// Stand-ins for the phone's native modules. SQLite itself is real.
+jest.mock("expo-crypto", () => ({
+  randomUUID: () => jest.requireActual("node:crypto").randomUUID(),
+}));
+jest.mock("react-native-quick-crypto", () => jest.requireActual("node:crypto"));
+jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock("expo-haptics", () => ({
+  ImpactFeedbackStyle: { Heavy: "heavy" },
+  impactAsync: jest.fn(async () => {}),
+}));
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));

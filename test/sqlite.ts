@@ -1,0 +1,62 @@
+import Sqlite from "better-sqlite3";
+
+import { prepareDatabase } from "@/db/prepare";
+
+/**
+ * Real SQLite behind expo-sqlite's interface. `intercept` wraps each statement,
+ * so that a test can make the disk fail before or after it.
+ */
+export function connect(raw) {
+  const call = async (source, work) => {
+    try {
+      return await connection.intercept(source, work);
+    } catch (error) {
+      // The addon's errors belong to another realm than Jest's matchers.
+      throw new Error(error.message);
+    }
+  };
+  const connection = {
+    intercept: (source, work) => work(),
+    execAsync: (source) => call(source, () => void raw.exec(source)),
+    runAsync: (source, params) =>
+      call(source, () => raw.prepare(source).run(params)),
+    getAllAsync: (source, params) =>
+      call(source, () =>
+        raw
+          .prepare(source)
+          .all(params)
+          .map((row) => ({ ...row })),
+      ),
+    getFirstAsync: async (source, params) =>
+      (await connection.getAllAsync(source, params))[0] ?? null,
+    isInTransactionAsync: async () => raw.inTransaction,
+  };
+  return connection;
+}
+
+export async function openTestDatabase(raw = new Sqlite(":memory:")) {
+  // As in expo-sqlite, where the app has to turn them on.
+  raw.pragma("foreign_keys = OFF");
+  const connection = connect(raw);
+  const database = await prepareDatabase(connection, "WAL");
+  return { raw, connection, database };
+}
+
+/** Every row of every table but the checkpoint. */
+export function dump(raw) {
+  const tables = raw
+    .prepare(
+      "SELECT name FROM sqlite_master WHERE type = 'table' AND name <> 'checkpoint'",
+    )
+    .pluck()
+    .all();
+  return Object.fromEntries(
+    tables.map((table) => [
+      table,
+      raw
+        .prepare(`SELECT * FROM ${table} ORDER BY 1, 2`)
+        .all()
+        .map((row) => ({ ...row })),
+    ]),
+  );
+}
