@@ -18,6 +18,13 @@ export async function findRunningId(sql: Sql): Promise<string | null> {
   return row?.id ?? null;
 }
 
+export function getEvents(sql: Sql, performanceId: string) {
+  return sql.getAllAsync<PerfEvent>(
+    "SELECT * FROM events WHERE performanceId = ? ORDER BY seq",
+    [performanceId],
+  );
+}
+
 export async function getTrail(sql: Sql, id: string): Promise<Trail | null> {
   const performance = await sql.getFirstAsync<Performance>(
     "SELECT * FROM performances WHERE id = ?",
@@ -28,11 +35,7 @@ export async function getTrail(sql: Sql, id: string): Promise<Trail | null> {
     "SELECT * FROM perfEntries WHERE performanceId = ? ORDER BY position",
     [id],
   );
-  const events = await sql.getAllAsync<PerfEvent>(
-    "SELECT * FROM events WHERE performanceId = ? ORDER BY seq",
-    [id],
-  );
-  return { performance, entries, events };
+  return { performance, entries, events: await getEvents(sql, id) };
 }
 
 /** Performances go in last: once one exists, the guards seal its rows. */

@@ -1,5 +1,9 @@
 import { UNLABELLED_BREAK } from "@/lib/records/setlist";
 
+const overPlayedEntries = (value: string, table: string) => `
+  (SELECT coalesce(sum(${value}), 0) FROM ${table}
+   WHERE performanceId = performances.id AND outcome <> 'not_reached')`;
+
 // Rules that several queries share. They are temporary views, made at each
 // launch, so that changing one needs no migration.
 export const VIEWS = `
@@ -22,4 +26,11 @@ LEFT JOIN corrections AS newest ON newest.id = (
   WHERE performanceId = entry.performanceId AND perfEntryId = entry.id
   ORDER BY julianday(at) DESC, id DESC LIMIT 1
 );
+
+CREATE TEMP VIEW IF NOT EXISTS performanceSummaries AS
+SELECT id, setName, startedAt, status,
+  ${overPlayedEntries("plannedSec", "perfEntries")} AS plannedSec,
+  ${overPlayedEntries("effectiveSec", "effectiveEntries")} AS actualSec,
+  ${overPlayedEntries("outcome = 'skipped'", "perfEntries")} AS skippedCount
+FROM performances WHERE status <> 'running';
 `;

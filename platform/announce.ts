@@ -2,5 +2,5 @@ import { AccessibilityInfo } from "react-native";
 
 /** Has a screen reader, if one is on, say the text. */
 export function announce(text: string): void {
-  AccessibilityInfo.announceForAccessibility(text);
+  if (text) AccessibilityInfo.announceForAccessibility(text);
 }

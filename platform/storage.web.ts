@@ -6,35 +6,34 @@ export const JOURNAL_MODE = "DELETE";
 /** Long enough for a page that is being reloaded to let go. */
 const WAIT_FOR_LOCK_MS = 1500;
 
+let isClaimed = false;
+
 /**
  * Holds a lock for the page's life. Only one page can open the database, and
  * the lock also keeps this one out of the back-forward cache, where it would
  * block the next.
  */
-export function claimStorage(): Promise<void> {
+export async function claimStorage(): Promise<void> {
+  if (isClaimed) return;
   if (!window.isSecureContext) {
     throw new Refusal(
       "This browser stores data only for pages on https or localhost. Open the app from such an address.",
     );
   }
-  // Asks the browser not to evict the data. A refusal leaves nothing to do.
-  navigator.storage.persist().catch(() => {});
-
-  return new Promise((resolve, reject) => {
-    const signal = AbortSignal.timeout(WAIT_FOR_LOCK_MS);
+  const signal = AbortSignal.timeout(WAIT_FOR_LOCK_MS);
+  isClaimed = await new Promise<boolean>((resolve, reject) => {
     navigator.locks
       .request("setlist-database", { signal }, () => {
-        resolve();
+        resolve(true);
         return new Promise(() => {});
       })
-      .catch((error: unknown) =>
-        reject(
-          signal.aborted
-            ? new Refusal(
-                "The app is already open in another tab. Use that tab, or close it and reload this one.",
-              )
-            : error,
-        ),
-      );
+      .catch((error) => (signal.aborted ? resolve(false) : reject(error)));
   });
+  if (!isClaimed) {
+    throw new Refusal(
+      "The app is already open in another tab. Use that tab, or close it and try again.",
+    );
+  }
+  // Asks the browser not to evict the data. A refusal leaves nothing to do.
+  navigator.storage.persist().catch(() => {});
 }

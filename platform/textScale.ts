@@ -1,4 +1,2 @@
-import { PixelRatio } from "react-native";
-
-/** The system's text size, where 1 is normal. */
-export const readTextScale = (): number => PixelRatio.getFontScale();
+/** The user's text size, where 1 is normal. A phone reports it directly. */
+export const textScale = (fontScale: number): number => fontScale;

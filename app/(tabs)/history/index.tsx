@@ -1,0 +1,1 @@
+export { HistoryList as default } from "@/components/history/historyList";

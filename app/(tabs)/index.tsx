@@ -1,0 +1,1 @@
+export { SongList as default } from "@/components/song/songList";

@@ -1,0 +1,1 @@
+export { SetList as default } from "@/components/set/setList";

@@ -1,0 +1,5 @@
+import { SetEditor } from "@/components/set/setEditor";
+
+export default function NewSetRoute() {
+  return <SetEditor saved={null} />;
+}

@@ -1,0 +1,60 @@
+import { Card, CardBody } from "@/components/ui/card";
+import { Figure } from "@/components/ui/figure";
+import { Column, Row } from "@/components/ui/stack";
+import { Caption, Text } from "@/components/ui/text";
+import { formatDuration, formatTimestamp } from "@/lib/format";
+import {
+  EVENT_WORDS,
+  OUTCOME_WORDS,
+  type EffectiveEntry,
+} from "@/lib/records/history";
+import type { PerfEvent } from "@/lib/records/performance";
+
+export function EntryResult({ entry }: { entry: EffectiveEntry }) {
+  const { actualSec, effectiveSec, correctedAt } = entry;
+  return (
+    <Card testID="performance-entry">
+      <CardBody>
+        <Row align="flex-start">
+          <Text variant="strong" style={{ flex: 1 }}>
+            {entry.position + 1}. {entry.title}
+          </Text>
+          <Caption>{OUTCOME_WORDS[entry.outcome]}</Caption>
+        </Row>
+        <Row wraps>
+          <Figure label="Planned" value={formatDuration(entry.plannedSec)} />
+          <Figure
+            label="Actual"
+            testID="entry-actual"
+            value={actualSec === null ? "–" : formatDuration(actualSec)}
+          />
+          {correctedAt !== null && effectiveSec !== null ? (
+            <Figure
+              label="Corrected"
+              tone="link"
+              value={formatDuration(effectiveSec)}
+            />
+          ) : (
+            <Column fills />
+          )}
+        </Row>
+      </CardBody>
+    </Card>
+  );
+}
+
+type EventProps = { event: PerfEvent; title: string | undefined };
+
+export function EventLine({ event, title }: EventProps) {
+  return (
+    <Row testID="performance-event" gap={12} align="baseline">
+      <Text variant="mono" tone="onMuted">
+        {formatTimestamp(event.at)}
+      </Text>
+      <Text variant="label" style={{ flex: 1 }}>
+        {EVENT_WORDS[event.type]}
+        {title !== undefined && <Caption> · {title}</Caption>}
+      </Text>
+    </Row>
+  );
+}

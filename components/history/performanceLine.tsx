@@ -1,0 +1,20 @@
+import { Caption, Text } from "@/components/ui/text";
+import { formatDate } from "@/lib/format";
+import type { PerformanceSummary } from "@/lib/records/history";
+
+/** When a performance was, and how it ended. */
+export function PerformanceLine({ summary }: { summary: PerformanceSummary }) {
+  const { startedAt, status, skippedCount } = summary;
+  return (
+    <Caption>
+      {formatDate(startedAt)} ·{" "}
+      <Text
+        variant="label"
+        tone={status === "aborted" ? "destructive" : "onMuted"}
+      >
+        {status}
+      </Text>
+      {skippedCount > 0 && ` · ${skippedCount} skipped`}
+    </Caption>
+  );
+}

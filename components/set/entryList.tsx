@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import DraggableFlatList from "react-native-draggable-flatlist";
+
+import { SCROLL_PROPS } from "@/components/ui/scroll";
+import { Caption } from "@/components/ui/text";
+import { GUTTER } from "@/constants/theme";
+import type { EntryRows } from "@/hooks/useEntryRows";
+import { EntryCard } from "./entryCard";
+
+type Props = { entries: EntryRows; header: ReactElement; footer: ReactElement };
+
+export function EntryList({ entries: { rows, edit }, header, footer }: Props) {
+  return (
+    <DraggableFlatList
+      {...SCROLL_PROPS}
+      data={rows}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item, getIndex, drag, isActive }) => (
+        <EntryCard
+          row={item}
+          index={getIndex() ?? 0}
+          edit={edit}
+          isDragged={isActive}
+          onGrab={drag}
+        />
+      )}
+      onDragEnd={({ from, to }) => edit.move(from, to)}
+      // Without it, the list's pan gesture takes touches meant for scrolling.
+      activationDistance={12}
+      // The default spring delays the new order by most of a second.
+      animationConfig={{ mass: 0.2, stiffness: 400, damping: 20 }}
+      containerStyle={{ flex: 1 }}
+      style={{ flex: 1 }}
+      contentContainerStyle={{ padding: GUTTER, paddingTop: 8 }}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={
+        <Caption style={{ paddingBottom: 12 }}>
+          A set needs at least one entry before it can start.
+        </Caption>
+      }
+    />
+  );
+}

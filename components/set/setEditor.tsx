@@ -1,0 +1,84 @@
+import { useState } from "react";
+import { router } from "expo-router";
+import Coffee from "lucide-react-native/icons/coffee";
+import Plus from "lucide-react-native/icons/plus";
+
+import { EditorScreen } from "@/components/shell/editorScreen";
+import { Button } from "@/components/ui/button";
+import { FieldError } from "@/components/ui/field";
+import { Column, Row } from "@/components/ui/stack";
+import { useSetEditor } from "@/hooks/useSetEditor";
+import type { SetPlan } from "@/lib/records/setlist";
+import { BreakSheet } from "./breakSheet";
+import { EntryList } from "./entryList";
+import { EventFields, SetFields } from "./setFields";
+import { SetFooter } from "./setFooter";
+import { SongPicker } from "./songPicker";
+
+const leave = () => router.dismissTo("/sets");
+
+export function SetEditor({ saved }: { saved: SetPlan | null }) {
+  const editor = useSetEditor(saved, {
+    onSaved: leave,
+    onStarted: () => router.replace("/stage"),
+  });
+  const { form, entries } = editor;
+  const [sheet, setSheet] = useState<"song" | "break" | null>(null);
+  const closeSheet = () => setSheet(null);
+  const adder = {
+    variant: "outline",
+    size: "small",
+    disabled: entries.limitMessage !== undefined,
+    style: { flex: 1 },
+  } as const;
+
+  return (
+    <>
+      <EditorScreen
+        title={saved ? "Edit set" : "New set"}
+        isEdited={editor.isEdited}
+        asksOnCancel
+        isCovered={sheet !== null}
+        failure={editor.failure}
+        onSave={editor.save}
+        onLeave={leave}
+      >
+        <EntryList
+          entries={entries}
+          header={<SetFields form={form} />}
+          footer={
+            <Column gap={8}>
+              <FieldError message={entries.limitMessage} />
+              <Row>
+                <Button
+                  {...adder}
+                  label="Add song"
+                  icon={Plus}
+                  onPress={() => setSheet("song")}
+                />
+                <Button
+                  {...adder}
+                  label="Add break"
+                  icon={Coffee}
+                  onPress={() => setSheet("break")}
+                />
+              </Row>
+              <EventFields form={form} />
+            </Column>
+          }
+        />
+        <SetFooter
+          rows={entries.rows}
+          target={form.values.targetSec}
+          onStart={editor.start}
+        />
+      </EditorScreen>
+      {sheet === "song" && (
+        <SongPicker entries={entries} onClose={closeSheet} />
+      )}
+      {sheet === "break" && (
+        <BreakSheet onAdd={entries.edit.addBreak} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

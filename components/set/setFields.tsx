@@ -1,0 +1,54 @@
+import { DurationField, Field } from "@/components/ui/field";
+import { Column, Row } from "@/components/ui/stack";
+import { Heading } from "@/components/ui/text";
+import type { SetEditorState } from "@/hooks/useSetEditor";
+import { parseTime } from "@/lib/input/eventDate";
+import { dateEcho, typedTarget } from "@/lib/input/setForm";
+
+type Props = Pick<SetEditorState, "form">;
+
+export function SetFields({ form }: Props) {
+  return (
+    <Column gap={14} style={{ paddingBottom: 8 }}>
+      <Field label="Name" {...form.field("name")} />
+      <DurationField
+        label="Target time"
+        placeholder="Your slot, in minutes"
+        schema={typedTarget}
+        {...form.field("targetSec")}
+      />
+      <Heading>Running order</Heading>
+    </Column>
+  );
+}
+
+export function EventFields({ form }: Props) {
+  return (
+    <Column gap={14} style={{ paddingTop: 16 }}>
+      <Heading>Gig details</Heading>
+      <Field label="Event name" {...form.field("eventName")} />
+      <Row gap={12} align="flex-start">
+        <Column fills>
+          <Field
+            label="Event date"
+            placeholder="YYYY-MM-DD"
+            autoCorrect={false}
+            echo={dateEcho(form.values.eventDate)}
+            {...form.field("eventDate")}
+          />
+        </Column>
+        <Column fills>
+          <Field
+            label="Event time"
+            placeholder="HH:MM"
+            autoCorrect={false}
+            echo={parseTime(form.values.eventTime).value ?? ""}
+            {...form.field("eventTime")}
+          />
+        </Column>
+      </Row>
+      <Field label="Venue name" {...form.field("venueName")} />
+      <Field label="Venue notes" multiline {...form.field("venueNotes")} />
+    </Column>
+  );
+}

@@ -1,0 +1,58 @@
+import { StyleSheet } from "react-native";
+import Play from "lucide-react-native/icons/play";
+
+import { Button } from "@/components/ui/button";
+import { Figure, toneOfDifference } from "@/components/ui/figure";
+import { Column, Row } from "@/components/ui/stack";
+import { Caption } from "@/components/ui/text";
+import { GUTTER } from "@/constants/theme";
+import { useColors } from "@/hooks/useColors";
+import { useIsPerforming } from "@/hooks/useStage";
+import { formatDifference, formatDuration } from "@/lib/format";
+import { plannedTotalSec, type EntryRow } from "@/lib/input/entryRows";
+import { typedTarget } from "@/lib/input/setForm";
+
+type Props = { rows: EntryRow[]; target: string; onStart(): void };
+
+export function SetFooter({ rows, target, onStart }: Props) {
+  const { card, border } = useColors();
+  const isPerforming = useIsPerforming();
+  const totalSec = plannedTotalSec(rows);
+  const targetSec = typedTarget.safeParse(target).data;
+  return (
+    <Column
+      gap={8}
+      style={[styles.footer, { backgroundColor: card, borderColor: border }]}
+    >
+      <Row>
+        <Figure
+          label="Planned"
+          size="large"
+          testID="set-total"
+          value={formatDuration(totalSec)}
+        />
+        {targetSec ? (
+          <Figure
+            label="Against target"
+            size="large"
+            testID="set-difference"
+            value={formatDifference(totalSec - targetSec)}
+            tone={toneOfDifference(totalSec - targetSec)}
+          />
+        ) : null}
+      </Row>
+      <Button
+        label="Start performance"
+        icon={Play}
+        variant="secondary"
+        disabled={rows.length === 0 || isPerforming}
+        onPress={onStart}
+      />
+      {isPerforming && <Caption>Another performance is still running.</Caption>}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: GUTTER, paddingVertical: 10, borderTopWidth: 1 },
+});

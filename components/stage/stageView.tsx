@@ -1,0 +1,26 @@
+import { View } from "react-native";
+
+import { useStageAnnouncements } from "@/hooks/useStageAnnouncements";
+import { useStageLayout } from "@/hooks/useStageLayout";
+import { Controls } from "./controls";
+import { Outlook } from "./outlook";
+import { RetryNotice } from "./retryNotice";
+import { StageFrame } from "./stageFrame";
+import { TopBar } from "./topBar";
+
+export function StageView({ onLeave }: { onLeave(): void }) {
+  const layout = useStageLayout();
+  useStageAnnouncements();
+  return (
+    <StageFrame
+      layout={layout}
+      bar={<TopBar textSize={layout.barTextSize} onLeave={onLeave} />}
+    >
+      <View>
+        <Outlook layout={layout} />
+        <RetryNotice textSize={layout.nextDetail.maxSize} />
+      </View>
+      <Controls layout={layout} />
+    </StageFrame>
+  );
+}

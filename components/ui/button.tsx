@@ -1,0 +1,115 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import type { LucideIcon } from "lucide-react-native";
+
+import { RADII, TOUCH_SIZE, type ColorName } from "@/constants/theme";
+import { useColors } from "@/hooks/useColors";
+import { Text } from "./text";
+
+type Look = { text: ColorName; fill?: ColorName; border?: ColorName };
+
+const VARIANTS = {
+  primary: { fill: "primary", text: "onPrimary" },
+  secondary: { fill: "secondary", text: "onSecondary" },
+  destructive: { fill: "destructive", text: "onDestructive" },
+  outline: { border: "inputBorder", text: "foreground" },
+  ghost: { text: "onMuted" },
+  link: { text: "link" },
+} satisfies Record<string, Look>;
+
+const PRESSED: Look = { fill: "accent", text: "onAccent" };
+
+export type ButtonProps = Omit<PressableProps, "style" | "children"> & {
+  /** Also the accessible name. At the `icon` size it is only that. */
+  label: string;
+  icon?: LucideIcon;
+  variant?: keyof typeof VARIANTS;
+  size?: "default" | "small" | "icon";
+  /** A size that the system's text size does not change. */
+  fixedTextSize?: number;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Button({
+  label,
+  icon: Icon,
+  variant = "primary",
+  size = "default",
+  fixedTextSize,
+  style,
+  ...props
+}: ButtonProps) {
+  const colors = useColors();
+  const lookWhen = (isPressed: boolean): Look =>
+    isPressed ? PRESSED : VARIANTS[variant];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      {...props}
+      style={({ pressed }) => {
+        const { fill, border } = lookWhen(pressed);
+        return [
+          styles.base,
+          styles[size],
+          {
+            backgroundColor: fill && colors[fill],
+            borderColor: border ? colors[border] : "transparent",
+            outlineColor: colors.link,
+          },
+          props.disabled && styles.disabled,
+          style,
+        ];
+      }}
+    >
+      {({ pressed }) => (
+        <>
+          {Icon && (
+            <Icon
+              size={fixedTextSize ?? 20}
+              color={colors[lookWhen(pressed).text]}
+              aria-hidden
+            />
+          )}
+          {size !== "icon" && (
+            <Text
+              variant={size === "small" ? "label" : "strong"}
+              tone={lookWhen(pressed).text}
+              allowFontScaling={!fixedTextSize}
+              style={[
+                styles.label,
+                !!fixedTextSize && { fontSize: fixedTextSize },
+              ]}
+            >
+              {label}
+            </Text>
+          )}
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  base: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    borderWidth: 1,
+    borderRadius: RADII.medium,
+  },
+  default: { paddingHorizontal: 16 },
+  small: { paddingHorizontal: 8 },
+  icon: {},
+  disabled: { opacity: 0.5 },
+  label: { flexShrink: 1, textAlign: "center", userSelect: "none" },
+});

@@ -1,0 +1,50 @@
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type PressableProps,
+  type ViewProps,
+} from "react-native";
+
+import { RADII, TOUCH_SIZE } from "@/constants/theme";
+import { useColors } from "@/hooks/useColors";
+
+export function Card({ style, ...props }: ViewProps) {
+  const { card, border } = useColors();
+  return (
+    <View
+      style={[
+        styles.card,
+        { backgroundColor: card, borderColor: border },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export function CardBody({ style, ...props }: ViewProps) {
+  return <View style={[styles.body, style]} {...props} />;
+}
+
+/** A card's body that is tapped as a whole. */
+export function CardButton(props: Omit<PressableProps, "style">) {
+  const { muted, link } = useColors();
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [
+        styles.body,
+        styles.button,
+        { backgroundColor: pressed ? muted : undefined, outlineColor: link },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderRadius: RADII.large },
+  body: { gap: 4, paddingHorizontal: 14, paddingVertical: 12 },
+  button: { flexGrow: 1, minHeight: TOUCH_SIZE, borderRadius: RADII.large - 1 },
+});

@@ -1,0 +1,100 @@
+import { useEffect } from "react";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import * as AlertDialog from "@rn-primitives/alert-dialog";
+
+import { RADII } from "@/constants/theme";
+import { useBackButton } from "@/hooks/useBackButton";
+import { ColorsContext, useColors } from "@/hooks/useColors";
+import { Button } from "./button";
+import { Row } from "./stack";
+import { Heading, Text } from "./text";
+
+type Props = {
+  title: string;
+  message: string;
+  verb: string;
+  onConfirm(): void;
+  /** Called after either answer. */
+  onClose(): void;
+};
+
+/** Asks before something that cannot be undone. It is open while mounted. */
+export function Confirmation(props: Props) {
+  const { title, message, verb, onConfirm, onClose } = props;
+  const colors = useColors();
+  useBackButton(true, onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  function confirm() {
+    onClose();
+    onConfirm();
+  }
+
+  return (
+    <AlertDialog.Root open onOpenChange={onClose} style={styles.anchor}>
+      <AlertDialog.Portal>
+        {/* On a phone the portal draws outside this tree and its colours. */}
+        <ColorsContext value={colors}>
+          <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+            <AlertDialog.Content
+              style={StyleSheet.flatten([
+                styles.dialog,
+                {
+                  backgroundColor: colors.card,
+                  borderColor: colors.inputBorder,
+                },
+              ])}
+            >
+              <ScrollView contentContainerStyle={styles.text}>
+                <AlertDialog.Title asChild>
+                  <Heading>{title}</Heading>
+                </AlertDialog.Title>
+                <AlertDialog.Description asChild>
+                  <Text>{message}</Text>
+                </AlertDialog.Description>
+              </ScrollView>
+              <Row gap={12}>
+                <AlertDialog.Cancel asChild>
+                  <Button
+                    label="Cancel"
+                    variant="outline"
+                    style={styles.answer}
+                  />
+                </AlertDialog.Cancel>
+                <Button
+                  label={verb}
+                  variant="destructive"
+                  style={styles.answer}
+                  onPress={confirm}
+                />
+              </Row>
+            </AlertDialog.Content>
+          </View>
+        </ColorsContext>
+      </AlertDialog.Portal>
+    </AlertDialog.Root>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { position: "absolute" },
+  scrim: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: 20,
+    pointerEvents: "auto",
+  },
+  dialog: {
+    width: "100%",
+    maxWidth: 420,
+    maxHeight: "90%",
+    gap: 20,
+    padding: 20,
+    borderWidth: 1,
+    borderRadius: RADII.large,
+  },
+  text: { gap: 8 },
+  answer: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import { GUTTER } from "@/constants/theme";
+import type { Failure } from "@/hooks/useAction";
+import { useColors } from "@/hooks/useColors";
+import type { Query } from "@/hooks/useQuery";
+import { Button } from "./button";
+import { Card, CardBody } from "./card";
+import { Column, Row } from "./stack";
+import { Caption, Text } from "./text";
+
+type Props = { failure: Failure | undefined; isInset?: boolean };
+
+export function FailureNotice({ failure, isInset = true }: Props) {
+  const { destructive } = useColors();
+  if (!failure) return null;
+  return (
+    <Card
+      style={[
+        { borderColor: destructive },
+        isInset && { marginHorizontal: GUTTER, marginVertical: 8 },
+      ]}
+    >
+      <CardBody>
+        <Row>
+          <Column fills gap={2} role="alert" aria-live="assertive">
+            <Text variant="strong" tone="destructive">
+              {failure.message}
+            </Text>
+            {failure.detail ? (
+              <Caption numberOfLines={6}>{failure.detail}</Caption>
+            ) : null}
+          </Column>
+          {failure.retry && (
+            <Button label="Retry" variant="outline" onPress={failure.retry} />
+          )}
+        </Row>
+      </CardBody>
+    </Card>
+  );
+}
+
+export function QueryFailure({ query }: { query: Query<unknown> }) {
+  if (query.error === undefined) return null;
+  const message = "Your data could not be read.";
+  return (
+    <FailureNotice
+      failure={{ message, detail: query.error, retry: query.retry }}
+    />
+  );
+}

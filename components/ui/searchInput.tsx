@@ -1,0 +1,20 @@
+import { GUTTER } from "@/constants/theme";
+import { Input } from "./input";
+
+type Props = { value: string; onChangeText(value: string): void };
+
+export function SearchInput(props: Props) {
+  return (
+    <Input
+      label="Search"
+      placeholder="Search titles, artists and tags"
+      autoCapitalize="none"
+      autoCorrect={false}
+      clearButtonMode="always"
+      enterKeyHint="search"
+      maxLength={500}
+      style={{ marginHorizontal: GUTTER, marginBottom: 4 }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+const light = {
+  background: "#FCF8FB",
+  foreground: "#12020F",
+  card: "#FAF5F9",
+  muted: "#EDE6EF",
+  onMuted: "#68596E",
+  border: "#ECE9EC",
+  inputBorder: "#93808F",
+  primary: "#FE7BE2",
+  onPrimary: "#470038",
+  secondary: "#D97BFE",
+  onSecondary: "#330047",
+  accent: "#FE7BA0",
+  onAccent: "#470014",
+  link: "#B7018F",
+  destructive: "#B41708",
+  onDestructive: "#FEF2F0",
+  scrim: "#000000B3",
+};
+
+export type Colors = typeof light;
+export type ColorName = keyof Colors;
+
+const dark: Colors = {
+  ...light,
+  background: "#040103",
+  foreground: "#F8F6F8",
+  card: "#080207",
+  muted: "#171019",
+  onMuted: "#A091A6",
+  border: "#272125",
+  inputBorder: "#746370",
+  link: "#FE7BE2",
+  destructive: "#F64C3C",
+  onDestructive: "#310602",
+};
+
+/** White on black in either scheme, so the whole kit works on the stage too. */
+const stage: Colors = {
+  background: "#000000",
+  foreground: "#FFFFFF",
+  card: "#000000",
+  muted: "#262626",
+  onMuted: "#B3B3B3",
+  border: "#737373",
+  inputBorder: "#8C8C8C",
+  primary: "#FFFFFF",
+  onPrimary: "#000000",
+  secondary: "#262626",
+  onSecondary: "#FFFFFF",
+  accent: "#595959",
+  onAccent: "#FFFFFF",
+  link: "#FFFFFF",
+  destructive: "#FFFFFF",
+  onDestructive: "#000000",
+  scrim: "#000000D9",
+};
+
+export const PALETTES = { light, dark, stage };
+
+export const OVERRUN_COLOR = "#FFB000";
+export const PAUSED_COLOR = "#808080";
+
+export const FONTS = {
+  regular: "DMSans-Regular",
+  strong: "DMSans-SemiBold",
+  mono: "IBMPlexMono-Medium",
+};
+
+export const RADII = { small: 6, medium: 8, large: 12, pill: 999 };
+
+export const TOUCH_SIZE = 48;
+export const GUTTER = 16;
+export const COLUMN_WIDTH = 672;

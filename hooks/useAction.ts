@@ -1,0 +1,42 @@
+import { useRef, useState } from "react";
+
+import { messageOf, Refusal } from "@/lib/errors";
+
+export type Failure = {
+  message: string;
+  detail: string | undefined;
+  /** Absent when trying again cannot help. */
+  retry: (() => void) | undefined;
+};
+
+/**
+ * Runs one write at a time, and keeps its failure for the screen. Retry calls
+ * the newest `action`, so it saves what the form holds by then.
+ */
+export function useAction<Args extends unknown[]>(
+  failureMessage: string,
+  action: (...args: Args) => Promise<unknown>,
+) {
+  const isRunning = useRef(false);
+  const [isBusy, setIsBusy] = useState(false);
+  const [failed, setFailed] = useState<{ error: unknown; args: Args }>();
+
+  async function run(...args: Args) {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setIsBusy(true);
+    setFailed(undefined);
+    await action(...args).catch((error) => setFailed({ error, args }));
+    isRunning.current = false;
+    setIsBusy(false);
+  }
+
+  const refusal = failed?.error instanceof Refusal ? failed.error : null;
+  const failure: Failure | undefined = failed && {
+    message: refusal?.message ?? failureMessage,
+    detail: refusal ? refusal.detail : messageOf(failed.error),
+    retry: refusal ? undefined : () => void run(...failed.args),
+  };
+
+  return { run, isBusy, failure };
+}

@@ -1,0 +1,51 @@
+import { useState } from "react";
+
+import { LIMITS } from "@/constants/limits";
+import {
+  breakRow,
+  movedRow,
+  savedRow,
+  songRow,
+  withDuration,
+  type EntryRow,
+} from "@/lib/input/entryRows";
+import type { NewBreak } from "@/lib/input/setForm";
+import type { PlannedEntry } from "@/lib/records/setlist";
+import type { SongSummary } from "@/lib/records/song";
+import { newId } from "@/platform/ids";
+
+export type EntryRows = ReturnType<typeof useEntryRows>;
+
+/** The unsaved entry list of the set editor. */
+export function useEntryRows(saved: PlannedEntry[]) {
+  const [initial] = useState(() => saved.map(savedRow));
+  const [rows, setRows] = useState(initial);
+
+  function add(row: EntryRow) {
+    setRows((old) => (old.length < LIMITS.entriesPerSet ? [...old, row] : old));
+  }
+
+  // Apart from `rows`, so that a row is redrawn only when it changes itself.
+  const edit = {
+    addSong: (song: SongSummary) => add(songRow(newId(), song)),
+    addBreak: (fields: NewBreak) => add(breakRow(newId(), fields)),
+    move: (from: number, to: number) =>
+      setRows((old) => (from === to ? old : movedRow(old, from, to))),
+    remove: (id: string) =>
+      setRows((old) => old.filter((row) => row.id !== id)),
+    setDuration: (id: string, typed: string) =>
+      setRows((old) =>
+        old.map((row) => (row.id === id ? withDuration(row, typed) : row)),
+      ),
+  };
+
+  return {
+    rows,
+    edit,
+    isEdited: rows !== initial,
+    limitMessage:
+      rows.length >= LIMITS.entriesPerSet
+        ? `A set holds at most ${LIMITS.entriesPerSet} entries.`
+        : undefined,
+  };
+}

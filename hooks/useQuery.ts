@@ -1,0 +1,82 @@
+import { useEffect, useState } from "react";
+import { useIsFocused } from "expo-router";
+
+import type { Sql, SqlValue } from "@/db/database";
+import { messageOf } from "@/lib/errors";
+import { useServices } from "./useServices";
+
+export type Query<T> = {
+  /** Undefined until the first answer; the last answer while another is due. */
+  data: T | undefined;
+  error: string | undefined;
+  retry(): void;
+};
+
+type Read<Args extends SqlValue[], T> = (sql: Sql, ...args: Args) => Promise<T>;
+
+/** While enabled, reads now and after each write. `read` must be a constant. */
+export function useQueryWhile<Args extends SqlValue[], T>(
+  isEnabled: boolean,
+  read: Read<Args, T>,
+  ...args: Args
+): Query<T> {
+  const { database } = useServices();
+  const [answer, setAnswer] = useState<{ data?: T; error?: string }>({});
+  const [attempt, setAttempt] = useState(0);
+  const argsJson = JSON.stringify(args);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    let isCurrent = true;
+    async function load() {
+      const next = await database
+        .read((sql) => read(sql, ...(JSON.parse(argsJson) as Args)))
+        .then(
+          (data) => ({ data }),
+          (error) => ({ error: messageOf(error) }),
+        );
+      if (isCurrent) setAnswer((last) => ({ data: last.data, ...next }));
+    }
+    void load();
+    const stopListening = database.onChange(load);
+    return () => {
+      isCurrent = false;
+      stopListening();
+    };
+  }, [database, isEnabled, read, argsJson, attempt]);
+
+  return {
+    data: answer.data,
+    error: answer.error,
+    retry: () => setAttempt(attempt + 1),
+  };
+}
+
+/** A screen's query. It rests while the screen is out of sight. */
+export function useQuery<Args extends SqlValue[], T>(
+  read: Read<Args, T>,
+  ...args: Args
+): Query<T> {
+  return useQueryWhile(useIsFocused(), read, ...args);
+}
+
+export type PagedQuery<Row> = Query<Row[]> & { loadMore(): void };
+
+const FIRST_PAGE = 40;
+
+/** Reads the head of a list, and twice as much whenever its end comes near. */
+export function usePagedQuery<Args extends SqlValue[], Row>(
+  read: Read<[limit: number, ...Args], Row[]>,
+  ...args: Args
+): PagedQuery<Row> {
+  const argsJson = JSON.stringify(args);
+  const [page, setPage] = useState({ argsJson, limit: FIRST_PAGE });
+  const limit = page.argsJson === argsJson ? page.limit : FIRST_PAGE;
+  const query = useQuery(read, limit, ...args);
+  return {
+    ...query,
+    loadMore() {
+      if (query.data?.length === limit) setPage({ argsJson, limit: limit * 2 });
+    },
+  };
+}

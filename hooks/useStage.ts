@@ -1,0 +1,25 @@
+import { useStore } from "zustand";
+
+import type { LiveGig, StageState } from "@/stores/stageStore";
+import { useServices } from "./useServices";
+
+export function useStageState<T>(select: (state: StageState) => T): T {
+  return useStore(useServices().stage.state, select);
+}
+
+export function useIsPerforming(): boolean {
+  return useStageState(({ live }) => live !== null);
+}
+
+/** Select as little as possible: a tick then redraws only what changed. */
+export function useLive<T>(select: (live: LiveGig) => T): T {
+  return useStageState(({ live }) => {
+    if (!live) throw new Error("No performance is running.");
+    return select(live);
+  });
+}
+
+/** The current entry, or the one `ahead` of it; undefined past the last. */
+export function useLiveEntry(ahead = 0) {
+  return useLive(({ entries, timer }) => entries[timer.position + ahead]);
+}

@@ -1,0 +1,16 @@
+import type { TimerState } from "@/lib/timer/fold";
+import { statusWord, type Readout } from "@/lib/timer/readout";
+
+const SPOKEN_STATUS = { PAUSED: "Paused", OVER: "Over time", "": "Running" };
+
+/** For a screen reader. It changes with the entry or status, not the seconds. */
+export function stageAnnouncement(
+  entries: readonly { title: string }[],
+  timer: TimerState,
+  readout: Readout,
+): string {
+  const entry = entries[timer.position];
+  if (!entry) return "End of the set. Finish to see the summary.";
+  const status = SPOKEN_STATUS[statusWord(timer, readout)];
+  return `${status}. ${entry.title}, ${timer.position + 1} of ${entries.length}.`;
+}

@@ -1,0 +1,14 @@
+import { loadAsync } from "expo-font";
+import { DMSans_400Regular } from "@expo-google-fonts/dm-sans/400Regular";
+import { DMSans_600SemiBold } from "@expo-google-fonts/dm-sans/600SemiBold";
+import { IBMPlexMono_500Medium } from "@expo-google-fonts/ibm-plex-mono/500Medium";
+
+import { FONTS } from "@/constants/theme";
+
+export function loadFonts(): Promise<void> {
+  return loadAsync({
+    [FONTS.regular]: DMSans_400Regular,
+    [FONTS.strong]: DMSans_600SemiBold,
+    [FONTS.mono]: IBMPlexMono_500Medium,
+  });
+}
