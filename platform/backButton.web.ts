@@ -1,6 +1,8 @@
 // The router cannot veto the browser's Back, so a listener ahead of the
 // router's own hides the step from it and walks forward again.
 const handlers: (() => void)[] = [];
+const lengthAtLaunch = history.length;
+let hasSpareEntry = false;
 let isReturning = false;
 
 window.addEventListener(
@@ -17,6 +19,11 @@ window.addEventListener(
 );
 
 export function interceptBack(onBack: () => void): () => void {
+  // From the page's first entry, Back would leave the page unasked.
+  if (!hasSpareEntry && history.length === lengthAtLaunch) {
+    history.pushState(history.state, "");
+  }
+  hasSpareEntry = true;
   handlers.push(onBack);
   return () => handlers.splice(handlers.lastIndexOf(onBack), 1);
 }

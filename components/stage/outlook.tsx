@@ -29,14 +29,17 @@ const target: Select = ({ readout }) =>
 export function Outlook({ layout }: { layout: StageLayout }) {
   const hasTarget = useLive((live) => live.performance.targetSec !== null);
   const box = layout.figure;
+  // Labels take the width of the longest in their column.
+  const right = { box, labelEms: 5.4 };
+  const left = box.width < layout.sideWidth ? { box, labelEms: 4.1 } : right;
   return (
     <>
       <NextEntry layout={layout} />
       <View style={styles.figures}>
-        <SetFigure label="Elapsed" select={elapsed} box={box} />
-        <SetFigure label="Remaining" select={remaining} box={box} />
-        <SetFigure label="Ends" select={ends} box={box} />
-        {hasTarget && <SetFigure label="Target" select={target} box={box} />}
+        <SetFigure label="Elapsed" select={elapsed} {...left} />
+        <SetFigure label="Remaining" select={remaining} {...right} />
+        <SetFigure label="Ends" select={ends} {...left} />
+        {hasTarget && <SetFigure label="Target" select={target} {...right} />}
       </View>
     </>
   );
@@ -45,10 +48,14 @@ export function Outlook({ layout }: { layout: StageLayout }) {
 function NextEntry({ layout: { next, nextDetail } }: { layout: StageLayout }) {
   const entry = useLiveEntry(1);
   const isDone = useLive(({ timer }) => timer.phase === "done");
-  const labelSize = Math.floor(nextDetail.maxSize);
+  const labelSize = Math.floor(nextDetail.maxSize * 0.9);
   const indent = labelSize * 2.8;
   return (
-    <View style={[styles.next, isDone && styles.unseen]} aria-hidden={isDone}>
+    <View
+      testID="stage-next-line"
+      style={[styles.next, isDone && styles.unseen]}
+      aria-hidden={isDone}
+    >
       <StageText
         size={labelSize}
         font="regular"
@@ -75,21 +82,32 @@ function NextEntry({ layout: { next, nextDetail } }: { layout: StageLayout }) {
   );
 }
 
-type FigureProps = { label: string; select: Select; box: TextBox };
+type FigureProps = {
+  label: string;
+  select: Select;
+  box: TextBox;
+  labelEms: number;
+};
 
-function SetFigure({ label, select, box }: FigureProps) {
+function SetFigure({ label, select, box, labelEms }: FigureProps) {
   const value = useLive(select);
-  const labelSize = Math.floor(Math.min(box.maxSize * 0.8, box.width / 11));
-  const valueWidth = box.width - labelSize * 5.2;
+  const labelSize = Math.floor(Math.min(box.maxSize * 0.8, box.width / 11.5));
+  const labelWidth = Math.ceil(labelSize * labelEms);
+  const valueWidth = box.width - labelWidth - 4;
   return (
     <View style={[styles.figure, { width: box.width, height: box.height }]}>
-      <StageText size={labelSize} font="regular" color={onMuted}>
+      <StageText
+        size={labelSize}
+        font="regular"
+        color={onMuted}
+        style={{ width: labelWidth }}
+      >
         {label}
       </StageText>
       <StageText
         testID={`stage-${label.toLowerCase()}`}
         font="mono"
-        size={fitDigits(Math.max(value.length, 7), valueWidth, box.maxSize)}
+        size={fitDigits(Math.max(value.length, 6), valueWidth, box.maxSize)}
         color={value.startsWith("+") ? OVERRUN_COLOR : undefined}
       >
         {value}
@@ -102,14 +120,6 @@ const styles = StyleSheet.create({
   next: { flexDirection: "row" },
   unseen: { opacity: 0 },
   fill: { flex: 1 },
-  figures: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-between",
-  },
-  figure: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-  },
+  figures: { flexDirection: "row", flexWrap: "wrap" },
+  figure: { flexDirection: "row", alignItems: "center" },
 });

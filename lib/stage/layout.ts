@@ -15,8 +15,9 @@ const ROWS = {
   figure: 1.35,
 };
 
-/** Even the smallest screen leaves the system's text size this much to grow. */
+/** Room for the system's text size to grow, unless normal text would be tiny. */
 const TEXT_HEADROOM = 1.2;
+const LEGIBLE_UNIT = 13.5;
 
 export type StageLayout = ReturnType<typeof layOutStage>;
 
@@ -38,7 +39,7 @@ export function layOutStage(width: number, height: number, textScale: number) {
     : { primary: 92, gap: 24, secondary: 60, margin: 14 };
   const controlsHeight = controls.primary + controls.gap + controls.secondary;
   const countdownHeight = Math.floor(
-    Math.min(mainWidth / 2.4, bodyHeight * (isWide ? 0.46 : 0.24)),
+    Math.min(mainWidth / 2.4, bodyHeight * (isWide ? 0.42 : 0.22)),
   );
 
   const figureColumns = sideWidth < 280 ? 1 : 2;
@@ -54,7 +55,8 @@ export function layOutStage(width: number, height: number, textScale: number) {
       )
     : (bodyHeight - mainFixed - sideFixed) / (mainRows + sideRows);
   const largestUnit = Math.min(roomyUnit, mainWidth / 13);
-  const unit = Math.min(largestUnit, (largestUnit / TEXT_HEADROOM) * textScale);
+  const normalUnit = Math.max(largestUnit / TEXT_HEADROOM, LEGIBLE_UNIT);
+  const unit = Math.min(largestUnit, normalUnit * textScale);
 
   const box = (
     row: keyof typeof ROWS,
@@ -67,7 +69,7 @@ export function layOutStage(width: number, height: number, textScale: number) {
     maxSize: maxUnits * unit,
     minSize,
   });
-  const figureWidth = figureColumns === 1 ? sideWidth : (sideWidth - 16) / 2;
+  const figureWidth = figureColumns === 1 ? sideWidth : sideWidth / 2;
 
   return {
     isWide,

@@ -1,0 +1,19 @@
+import { defineConfig } from "@playwright/test";
+
+import { findBrowser } from "./scripts/findBrowser.mjs";
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    timezoneId: "Europe/London",
+    launchOptions: { executablePath: findBrowser() },
+  },
+});
