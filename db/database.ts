@@ -1,3 +1,5 @@
+import type { Statement } from "./statement";
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's connection that queries use. */
@@ -39,12 +41,15 @@ export function createDatabase(connection: Connection) {
     return result;
   }
 
-  async function inTransaction<T>(job: Job<T>): Promise<T> {
-    mayBeInTransaction = true;
-    await connection.execAsync("BEGIN IMMEDIATE");
-    const result = await job(connection);
-    await connection.execAsync("COMMIT");
-    mayBeInTransaction = false;
+  /** A quiet write changes nothing that a list shows, and tells no listener. */
+  async function commit<T>(transaction: Job<T>, isQuiet: boolean): Promise<T> {
+    const result = await enqueue(async (sql) => {
+      mayBeInTransaction = true;
+      const committed = await transaction(sql);
+      mayBeInTransaction = false;
+      return committed;
+    });
+    if (!isQuiet) listeners.forEach((listener) => listener());
     return result;
   }
 
@@ -52,12 +57,26 @@ export function createDatabase(connection: Connection) {
     /** No write runs during the job, so its queries see one snapshot. */
     read: enqueue,
 
-    /** A quiet write changes nothing that a list shows, and tells no listener. */
-    async write<T>(job: Job<T>, { isQuiet = false } = {}): Promise<T> {
-      const result = await enqueue(() => inTransaction(job));
-      if (!isQuiet) listeners.forEach((listener) => listener());
-      return result;
-    },
+    write: <T>(job: Job<T>): Promise<T> =>
+      commit(async (sql) => {
+        await sql.execAsync("BEGIN IMMEDIATE");
+        const result = await job(sql);
+        await sql.execAsync("COMMIT");
+        return result;
+      }, false),
+
+    /**
+     * A whole transaction in one call, for the stage. It commits while this
+     * thread draws the press, where `write` would wait its turn ten times.
+     */
+    writeAtOnce: (statements: Statement[], { isQuiet }: { isQuiet: boolean }) =>
+      commit(
+        (sql) =>
+          sql.execAsync(
+            ["BEGIN IMMEDIATE", ...statements, "COMMIT"].join(";\n"),
+          ),
+        isQuiet,
+      ),
 
     onChange(listener: () => void): () => void {
       listeners.add(listener);

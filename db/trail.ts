@@ -9,6 +9,7 @@ import { hasEnded, type Move } from "@/lib/timer/fold";
 import type { SavedCheckpoint } from "@/lib/timer/timeline";
 import type { Sql } from "./database";
 import { insertRows } from "./rows";
+import { statement, type Statement } from "./statement";
 
 export async function findRunningId(sql: Sql): Promise<string | null> {
   const row = await sql.getFirstAsync<{ id: string }>(
@@ -54,26 +55,6 @@ export async function insertPerformances(
   await insertRows(sql, "performances", records.performances);
 }
 
-/** Writes an event with the rows that it changes. */
-export async function appendEvent(sql: Sql, event: PerfEvent, move: Move) {
-  const { performanceId } = event;
-  await insertRows(sql, "events", [event]);
-  if (move.result) {
-    const { outcome, actualSec, position } = move.result;
-    await sql.runAsync(
-      `UPDATE perfEntries SET outcome = ?, actualSec = ?
-       WHERE performanceId = ? AND position = ?`,
-      [outcome, actualSec, performanceId, position],
-    );
-  }
-  if (hasEnded(move.state.phase)) {
-    await sql.runAsync(
-      "UPDATE performances SET status = ?, endedAt = ? WHERE id = ?",
-      [move.state.phase, event.at, performanceId],
-    );
-  }
-}
-
 export function getCheckpoint(sql: Sql, performanceId: string) {
   return sql.getFirstAsync<SavedCheckpoint>(
     "SELECT timeMs, wallMs FROM checkpoint WHERE performanceId = ?",
@@ -81,18 +62,36 @@ export function getCheckpoint(sql: Sql, performanceId: string) {
   );
 }
 
-export async function saveCheckpoint(
-  sql: Sql,
-  performanceId: string,
-  { timeMs, wallMs }: SavedCheckpoint,
-) {
-  await sql.runAsync("INSERT OR REPLACE INTO checkpoint VALUES (?, ?, ?)", [
-    performanceId,
-    timeMs,
-    wallMs,
-  ]);
+/** Does nothing if it was queued behind the event that ended the performance. */
+export function checkpointStatement(id: string, now: SavedCheckpoint) {
+  return statement`INSERT OR REPLACE INTO checkpoint
+    SELECT id, ${now.timeMs}, ${now.wallMs} FROM performances
+    WHERE id = ${id} AND status = 'running'`;
 }
 
-export async function clearCheckpoint(sql: Sql) {
-  await sql.runAsync("DELETE FROM checkpoint", []);
+/** An event, the rows that it changes and the checkpoint. */
+export function eventStatements(
+  { id, performanceId, seq, type, entryPosition, at, monoMs }: PerfEvent,
+  { result, state: { phase } }: Move,
+  now: SavedCheckpoint,
+): Statement[] {
+  const statements = [
+    statement`INSERT INTO events
+      (id, performanceId, seq, type, entryPosition, at, monoMs) VALUES
+      (${id}, ${performanceId}, ${seq}, ${type}, ${entryPosition}, ${at}, ${monoMs})`,
+  ];
+  if (result) {
+    statements.push(statement`UPDATE perfEntries
+      SET outcome = ${result.outcome}, actualSec = ${result.actualSec}
+      WHERE performanceId = ${performanceId} AND position = ${result.position}`);
+  }
+  if (!hasEnded(phase)) {
+    return [...statements, checkpointStatement(performanceId, now)];
+  }
+  return [
+    ...statements,
+    statement`UPDATE performances SET status = ${phase}, endedAt = ${at}
+      WHERE id = ${performanceId}`,
+    statement`DELETE FROM checkpoint`,
+  ];
 }

@@ -46,6 +46,19 @@ test("a keyboard reaches the abort confirmation without holding", async ({
   await expect(app.id("stage-title")).toHaveText("Song 1");
 });
 
+test("a keyboard keeps its place from one entry to the next", async ({
+  app,
+  page,
+}) => {
+  await app.perform([240, 240, 240]);
+  await app.button("Complete entry").focus();
+  for (const title of ["Song 2", "Song 3"]) {
+    await expect(app.button("Complete entry")).toBeEnabled();
+    await page.keyboard.press("Enter");
+    await expect(app.id("stage-title")).toHaveText(title);
+  }
+});
+
 test("the bar thickens in the last 30 s, and an overrun is amber", async ({
   app,
 }) => {

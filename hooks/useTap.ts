@@ -2,10 +2,12 @@ import { isLocked, type TapType } from "@/lib/timer/tapLocks";
 import { useServices } from "./useServices";
 import { useLive } from "./useStage";
 
-/** A stage button's props. The tap carries the `seq` that is on screen. */
+/** A stage button's state. Its tap carries the `seq` that is on screen. */
 export function useTap(type: TapType) {
   const { stage } = useServices();
   const seq = useLive((live) => live.timer.seq);
-  const disabled = useLive((live) => isLocked(live.locks, type, live.timeMs));
-  return { disabled, onPress: () => void stage.tap(type, seq) };
+  return {
+    isLocked: useLive((live) => isLocked(live.locks, type, live.timeMs)),
+    onPress: () => void stage.tap(type, seq),
+  };
 }

@@ -3,13 +3,12 @@
 import type { Database } from "@/db/database";
 import { getSetPlan } from "@/db/setlists";
 import {
-  appendEvent,
-  clearCheckpoint,
+  checkpointStatement,
+  eventStatements,
   findRunningId,
   getCheckpoint,
   getTrail,
   insertPerformances,
-  saveCheckpoint,
 } from "@/db/trail";
 import { Refusal } from "@/lib/errors";
 import { toIso } from "@/lib/format";
@@ -55,7 +54,9 @@ export async function commitStart(
         events: trail.events,
         corrections: [],
       });
-      await saveCheckpoint(sql, trail.performance.id, { timeMs: 0, wallMs });
+      await sql.execAsync(
+        checkpointStatement(trail.performance.id, { timeMs: 0, wallMs }),
+      );
       return trail;
     });
   } catch (error) {
@@ -72,16 +73,10 @@ export async function commitEvent(
   move: Move,
   now: SavedCheckpoint,
 ) {
-  const isEnding = hasEnded(move.state.phase);
   try {
-    await database.write(
-      async (sql) => {
-        await appendEvent(sql, event, move);
-        if (isEnding) await clearCheckpoint(sql);
-        else await saveCheckpoint(sql, event.performanceId, now);
-      },
-      { isQuiet: !isEnding },
-    );
+    await database.writeAtOnce(eventStatements(event, move, now), {
+      isQuiet: !hasEnded(move.state.phase),
+    });
     return move.state;
   } catch (error) {
     const trail = await database.read((sql) =>
@@ -97,12 +92,7 @@ export function commitCheckpoint(
   performanceId: string,
   now: SavedCheckpoint,
 ) {
-  return database.write(
-    async (sql) => {
-      // It may have been queued behind the event that ended the performance.
-      if ((await findRunningId(sql)) !== performanceId) return;
-      await saveCheckpoint(sql, performanceId, now);
-    },
-    { isQuiet: true },
-  );
+  return database.writeAtOnce([checkpointStatement(performanceId, now)], {
+    isQuiet: true,
+  });
 }

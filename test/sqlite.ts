@@ -17,7 +17,11 @@ export function connect(raw) {
   };
   const connection = {
     intercept: (source, work) => work(),
-    execAsync: (source) => call(source, () => void raw.exec(source)),
+    async execAsync(source) {
+      // Like sqlite3_exec, it stops at the first statement that fails.
+      const parts = source.startsWith("BEGIN") ? source.split(";\n") : [source];
+      for (const part of parts) await call(part, () => raw.exec(part));
+    },
     runAsync: (source, params) =>
       call(source, () => raw.prepare(source).run(params)),
     getAllAsync: (source, params) =>

@@ -10,6 +10,7 @@ import { useLive } from "@/hooks/useStage";
 import { useTap } from "@/hooks/useTap";
 import type { StageLayout } from "@/lib/stage/layout";
 import type { TapType } from "@/lib/timer/tapLocks";
+import { lockedButtonProps } from "@/platform/lockedButton";
 
 export function Controls({ layout }: { layout: StageLayout }) {
   const phase = useLive((live) => live.timer.phase);
@@ -64,11 +65,20 @@ export function Controls({ layout }: { layout: StageLayout }) {
 }
 
 function TapButton({ type, style, ...props }: ButtonProps & { type: TapType }) {
-  return <Button {...props} {...useTap(type)} style={[styles.button, style]} />;
+  const { isLocked, onPress } = useTap(type);
+  return (
+    <Button
+      {...props}
+      {...lockedButtonProps(isLocked)}
+      onPress={onPress}
+      style={[styles.button, isLocked && styles.locked, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADII.large },
+  locked: { opacity: 0.6 },
   complete: { borderWidth: 2, borderColor: PALETTES.stage.foreground },
   row: { flexDirection: "row", justifyContent: "space-between" },
   secondary: { width: "52%" },

@@ -10,7 +10,6 @@ import { TopBar } from "./topBar";
 
 export function StageView({ onLeave }: { onLeave(): void }) {
   const layout = useStageLayout();
-  useStageAnnouncements();
   return (
     <StageFrame
       layout={layout}
@@ -21,6 +20,13 @@ export function StageView({ onLeave }: { onLeave(): void }) {
         <RetryNotice textSize={layout.nextDetail.maxSize} />
       </View>
       <Controls layout={layout} />
+      <Announcer />
     </StageFrame>
   );
+}
+
+/** A leaf, so that a new announcement redraws nothing. */
+function Announcer() {
+  useStageAnnouncements();
+  return null;
 }

@@ -37,7 +37,7 @@ export type ButtonProps = Omit<PressableProps, "style" | "children"> & {
 
 export function Button({
   label,
-  icon: Icon,
+  icon,
   variant = "primary",
   size = "default",
   fixedTextSize,
@@ -69,30 +69,38 @@ export function Button({
       }}
     >
       {({ pressed }) => (
-        <>
-          {Icon && (
-            <Icon
-              size={fixedTextSize ?? 20}
-              color={colors[lookWhen(pressed).text]}
-              aria-hidden
-            />
-          )}
-          {size !== "icon" && (
-            <Text
-              variant={size === "small" ? "label" : "strong"}
-              tone={lookWhen(pressed).text}
-              allowFontScaling={!fixedTextSize}
-              style={[
-                styles.label,
-                !!fixedTextSize && { fontSize: fixedTextSize },
-              ]}
-            >
-              {label}
-            </Text>
-          )}
-        </>
+        <Face
+          icon={icon}
+          label={label}
+          size={size}
+          fixedTextSize={fixedTextSize}
+          tone={lookWhen(pressed).text}
+        />
       )}
     </Pressable>
+  );
+}
+
+type FaceProps = Pick<ButtonProps, "icon" | "label" | "size" | "fixedTextSize">;
+
+/** A component of its own, so that a press or a lock does not redraw the icon. */
+function Face(props: FaceProps & { tone: ColorName }) {
+  const { icon: Icon, label, size, fixedTextSize, tone } = props;
+  const color = useColors()[tone];
+  return (
+    <>
+      {Icon && <Icon size={fixedTextSize ?? 20} color={color} aria-hidden />}
+      {size !== "icon" && (
+        <Text
+          variant={size === "small" ? "label" : "strong"}
+          tone={tone}
+          allowFontScaling={!fixedTextSize}
+          style={[styles.label, !!fixedTextSize && { fontSize: fixedTextSize }]}
+        >
+          {label}
+        </Text>
+      )}
+    </>
   );
 }
 

@@ -101,7 +101,9 @@ export class App {
   /** Taps a stage button and waits for its write, after which it is locked. */
   async tap(name) {
     await this.press(name);
-    await expect(this.page.locator("button:disabled").first()).toBeVisible();
+    await expect(
+      this.page.locator("[aria-disabled=true]").first(),
+    ).toBeVisible();
   }
 
   async holdAbort() {
@@ -116,8 +118,8 @@ export class App {
     return this.page.evaluate((fails) => {
       window.realPost ??= Worker.prototype.postMessage;
       Worker.prototype.postMessage = function (message) {
-        if (fails && message.data.source === "COMMIT") {
-          message.data.source = "SELECT disk_is_full()";
+        if (fails && message.data.source?.endsWith("COMMIT")) {
+          message.data.source += " on a full disk";
         }
         window.realPost.call(this, message);
       };

@@ -33,9 +33,12 @@ export function createProfile() {
       { detached: true, stdio: ["ignore", "ignore", "pipe"] },
     );
     const exited = once(child, "close");
+    const signal = () => child.pid && process.kill(-child.pid, "SIGKILL");
+    process.once("exit", signal);
     kill = async () => {
       kill = async () => {};
-      if (child.pid) process.kill(-child.pid, "SIGKILL");
+      process.off("exit", signal);
+      signal();
       child.stderr.destroy();
       await exited;
     };

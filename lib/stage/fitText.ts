@@ -1,36 +1,40 @@
 // The web has no adjustsFontSizeToFit, and measuring would cost a second
 // layout on every tap. So sizes are worked out from generous glyph widths.
 
+import { sumBy } from "@/lib/collections";
+
 export const LINE_HEIGHT = 1.2;
 
 /** Every glyph of IBM Plex Mono is this many ems wide. */
 const MONO_EMS = 0.6;
 
 const GLYPH_EMS: [RegExp, number][] = [
-  [/[ ijlI.,:;'’!·|]/, 0.32],
+  [/[ijlI.,:;'’!·|]/, 0.32],
   [/[frt()-]/, 0.46],
   [/[mwMW@%&ÆæŒœ]/, 1.06],
   [/[a-zß-ÿ]/, 0.66],
   [/[\0-\u024f]/, 0.82],
   [/[\u0250-\u052f\u3000-\ud7a3\uff00-\uffef]/, 1.15],
 ];
-const EMOJI_EMS = 1.4;
+const WIDEST_EMS = 1.4;
+const SPACE_EMS = 0.3;
 
 const emsOf = (glyph: string) =>
-  GLYPH_EMS.find(([pattern]) => pattern.test(glyph))?.[1] ?? EMOJI_EMS;
+  GLYPH_EMS.find(([pattern]) => pattern.test(glyph))?.[1] ?? WIDEST_EMS;
 
 /** Wraps at spaces, and inside any word that is longer than a line. */
-function countLines(wordEms: number[][], lineEms: number): number {
+function countLines(wordEms: number[], lineEms: number): number {
   let lines = 1;
   let used = 0;
-  for (const glyphs of wordEms) {
-    const word = glyphs.reduce((sum, ems) => sum + ems, 0);
-    if (used > 0 && used + word > lineEms) used = lineEms;
-    for (const ems of glyphs) {
-      if (used + ems > lineEms) [lines, used] = [lines + 1, 0];
-      used += ems;
+  for (const word of wordEms) {
+    if (used > 0 && used + word > lineEms) {
+      lines += 1;
+      used = 0;
     }
-    used += emsOf(" ");
+    // A break inside a word may leave a glyph's width unused.
+    for (used += word; used > lineEms; lines++)
+      used -= Math.max(1, lineEms - WIDEST_EMS);
+    used += SPACE_EMS;
   }
   return lines;
 }
@@ -45,7 +49,9 @@ export type TextBox = {
 
 /** The largest size at which the text fits, and how many lines the box holds. */
 export function fitText(text: string, box: TextBox) {
-  const wordEms = text.split(/\s+/).map((word) => Array.from(word, emsOf));
+  const wordEms = text
+    .split(/\s+/)
+    .map((word) => sumBy(Array.from(word), emsOf));
   for (let fontSize = Math.floor(box.maxSize); ; fontSize--) {
     const lines = Math.floor(box.height / (fontSize * LINE_HEIGHT));
     const fits = countLines(wordEms, box.width / fontSize) <= lines;
