@@ -48,6 +48,10 @@ export function listSongs(
   );
 }
 
+export async function isLibraryEmpty(sql: Sql): Promise<boolean> {
+  return (await sql.getFirstAsync("SELECT 1 FROM songs LIMIT 1", [])) === null;
+}
+
 export async function listTags(sql: Sql): Promise<string[]> {
   const rows = await sql.getAllAsync<{ tag: string }>(
     "SELECT min(tag) AS tag FROM songTags GROUP BY tagKey",

@@ -1,8 +1,17 @@
 import { useState } from "react";
 
-import { getSong, listSongs, saveSong } from "@/db/songs";
+import {
+  deleteSong,
+  getSong,
+  isLibraryEmpty,
+  listSetsUsing,
+  listSongs,
+  listTags,
+  saveSong,
+} from "@/db/songs";
 import { songForm, songFormValues } from "@/lib/input/songForm";
 import type { Song } from "@/lib/records/song";
+import { tagKey } from "@/lib/search";
 import { clock } from "@/platform/clock";
 import { newId } from "@/platform/ids";
 import { useAction } from "./useAction";
@@ -14,6 +23,25 @@ export const useSong = (id: string) => useQuery(getSong, id);
 
 export const useSongList = (search: string, tag: string | null) =>
   usePagedQuery(listSongs, search, tag);
+
+export const useIsLibraryEmpty = () => useQuery(isLibraryEmpty).data;
+
+export const useSetsUsing = (songId: string) => useQuery(listSetsUsing, songId);
+
+export function useTagFilter() {
+  const tags = useQuery(listTags).data ?? [];
+  const [wanted, onChoose] = useState<string | null>(null);
+  // A tag that has lost its last song has no chip left to turn it off.
+  const chosen = tags.find((tag) => tagKey(tag) === tagKey(wanted ?? ""));
+  return { tags, chosen: chosen ?? null, onChoose };
+}
+
+export function useDeleteSong() {
+  const { database } = useServices();
+  return useAction("The song could not be deleted.", (id: string) =>
+    database.write((sql) => deleteSong(sql, id, clock.read().wallMs)),
+  );
+}
 
 export function useSongEditor(saved: Song | null, onSaved: () => void) {
   const { database } = useServices();

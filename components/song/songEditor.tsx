@@ -1,22 +1,27 @@
 import { router } from "expo-router";
 
 import { EditorScreen } from "@/components/shell/editorScreen";
+import { DeleteButton } from "@/components/ui/deleteButton";
 import { DurationField, Field } from "@/components/ui/field";
 import { Scroll } from "@/components/ui/scroll";
 import { Column, Row } from "@/components/ui/stack";
-import { useSongEditor } from "@/hooks/useSongs";
+import { useDeleteSong, useSongEditor } from "@/hooks/useSongs";
 import { songForm } from "@/lib/input/songForm";
 import type { Song } from "@/lib/records/song";
+import { DeleteSongConfirmation } from "./deleteSongConfirmation";
+import { KeyField } from "./keyField";
+import { TagsField } from "./tagsField";
 
 const leave = () => router.dismissTo("/");
 
 export function SongEditor({ saved }: { saved: Song | null }) {
   const { form, save } = useSongEditor(saved, leave);
+  const remove = useDeleteSong();
   return (
     <EditorScreen
       title={saved ? "Edit song" : "New song"}
       isEdited={form.isEdited}
-      failure={save.failure}
+      failure={save.failure ?? remove.failure}
       onSave={save.run}
       onLeave={leave}
     >
@@ -35,12 +40,25 @@ export function SongEditor({ saved }: { saved: Song | null }) {
             <Field label="BPM" inputMode="numeric" {...form.field("bpm")} />
           </Column>
         </Row>
-        <Field label="Key" {...form.field("key")} />
+        <KeyField {...form.field("key")} />
         <Field
           label="Stage cue"
           placeholder="Shown on stage, like “Capo 2”"
           {...form.field("cue")}
         />
+        <TagsField {...form.field("tags")} />
+        <Field label="Notes" multiline {...form.field("notes")} />
+        {saved && (
+          <DeleteButton
+            confirmation={(close) => (
+              <DeleteSongConfirmation
+                song={saved}
+                onConfirm={() => remove.run(saved.id)}
+                onClose={close}
+              />
+            )}
+          />
+        )}
       </Scroll>
     </EditorScreen>
   );

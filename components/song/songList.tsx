@@ -1,38 +1,73 @@
-import { router } from "expo-router";
+import { useState } from "react";
 import Music from "lucide-react-native/icons/music";
+import Search from "lucide-react-native/icons/search";
 
 import { TabScreen } from "@/components/shell/tabScreen";
 import { AddButton } from "@/components/ui/addButton";
-import { Card, CardButton } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/emptyState";
+import { FailureNotice } from "@/components/ui/failureNotice";
 import { QueryList } from "@/components/ui/queryList";
-import { useSongList } from "@/hooks/useSongs";
-import { SongLine } from "./songLine";
+import { SearchInput } from "@/components/ui/searchInput";
+import {
+  useDeleteSong,
+  useIsLibraryEmpty,
+  useSongList,
+  useTagFilter,
+} from "@/hooks/useSongs";
+import type { SongSummary } from "@/lib/records/song";
+import { DeleteSongConfirmation } from "./deleteSongConfirmation";
+import { SongRow } from "./songRow";
+import { TagFilter } from "./tagFilter";
 
 export function SongList() {
-  const songs = useSongList("", null);
+  const [search, setSearch] = useState("");
+  const filter = useTagFilter();
+  const songs = useSongList(search, filter.chosen);
+  const [toDelete, setToDelete] = useState<SongSummary | null>(null);
+  const remove = useDeleteSong();
+  const isEmpty = useIsLibraryEmpty();
   const add = <AddButton href="/song" />;
+
+  if (isEmpty) {
+    return (
+      <TabScreen title="Songs">
+        <EmptyState
+          icon={Music}
+          title="No songs yet"
+          hint="Start with the songs you play, and how long each one takes."
+        >
+          {add}
+        </EmptyState>
+      </TabScreen>
+    );
+  }
+
+  const isLoaded = isEmpty !== undefined;
   return (
-    <TabScreen title="Songs" after={!!songs.data?.length && add}>
+    <TabScreen title="Songs" after={isLoaded && add}>
+      {isLoaded && <SearchInput value={search} onChangeText={setSearch} />}
+      <TagFilter {...filter} />
+      <FailureNotice failure={remove.failure} />
       <QueryList
         query={songs}
         renderItem={({ item }) => (
-          <Card testID="song-row">
-            <CardButton onPress={() => router.navigate(`/song/${item.id}`)}>
-              <SongLine song={item} />
-            </CardButton>
-          </Card>
+          <SongRow song={item} onAskDelete={setToDelete} />
         )}
         empty={
           <EmptyState
-            icon={Music}
-            title="No songs yet"
-            hint="Start with the songs you play, and how long each one takes."
-          >
-            {add}
-          </EmptyState>
+            icon={Search}
+            title="No songs match"
+            hint="Try fewer words, or clear the tag."
+          />
         }
       />
+      {toDelete && (
+        <DeleteSongConfirmation
+          song={toDelete}
+          onConfirm={() => remove.run(toDelete.id)}
+          onClose={() => setToDelete(null)}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -18,6 +18,7 @@ const VARIANTS = {
   secondary: { fill: "secondary", text: "onSecondary" },
   destructive: { fill: "destructive", text: "onDestructive" },
   outline: { border: "inputBorder", text: "foreground" },
+  danger: { border: "inputBorder", text: "destructive" },
   ghost: { text: "onMuted" },
   link: { text: "link" },
 } satisfies Record<string, Look>;

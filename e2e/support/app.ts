@@ -71,8 +71,26 @@ export class App {
     );
   }
 
+  openSet = () => this.id("set-row").getByRole("button").first().click();
+
+  async drag(target, right, down) {
+    await target.hover();
+    const { x, y, width, height } = await target.boundingBox();
+    await this.page.mouse.down();
+    // The lists follow a drag frame by frame.
+    for (let step = 1; step <= 12; step++) {
+      await this.page.evaluate(() => new Promise(requestAnimationFrame));
+      await this.page.mouse.move(
+        x + width / 2 + (right * step) / 12,
+        y + height / 2 + (down * step) / 12,
+      );
+    }
+    await this.page.evaluate(() => new Promise(requestAnimationFrame));
+    await this.page.mouse.up();
+  }
+
   async startSet() {
-    await this.id("set-row").first().getByRole("button").first().click();
+    await this.openSet();
     await this.press("Start performance");
     await expect(this.button("Pause")).toBeVisible();
   }
@@ -88,7 +106,7 @@ export class App {
     await this.page.clock.install({ time: NOW - 600_000 });
     await this.seed(songs, setFields);
     await this.open("/sets");
-    await this.id("set-row").first().getByRole("button").first().click();
+    await this.openSet();
     await expect(this.button("Start performance")).toBeEnabled();
     await this.page.clock.pauseAt(NOW);
     await this.press("Start performance");

@@ -77,8 +77,3 @@ export function movedRow(rows: EntryRow[], from: number, to: number) {
 export function plannedTotalSec(rows: EntryRow[]): number {
   return sumBy(rows, (row) => row.plannedSec ?? row.songSec ?? 0);
 }
-
-export function toEntryDraft(row: EntryRow): EntryDraft {
-  const { id, kind, songId, breakLabel, plannedSec } = row;
-  return { id, kind, songId, breakLabel, plannedSec };
-}

@@ -1,0 +1,13 @@
+import { RADII } from "@/constants/theme";
+import { Button, type ButtonProps } from "./button";
+
+export function Chip(props: ButtonProps) {
+  return (
+    <Button
+      variant="outline"
+      size="small"
+      style={{ borderRadius: RADII.pill, paddingHorizontal: 16, maxWidth: 260 }}
+      {...props}
+    />
+  );
+}
