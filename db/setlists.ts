@@ -1,3 +1,4 @@
+import { duplicateOf } from "@/lib/records/duplicate";
 import { stampsForSave } from "@/lib/records/revision";
 import type {
   PlannedEntry,
@@ -74,6 +75,16 @@ export async function saveSetlist(
     [{ ...set, ...stamps }],
     entries.map((entry, position) => ({ ...entry, setId: set.id, position })),
   );
+}
+
+export async function duplicateSetlist(
+  sql: Sql,
+  id: string,
+  newId: () => string,
+  nowMs: number,
+) {
+  const set = await getSetPlan(sql, id);
+  if (set) await saveSetlist(sql, duplicateOf(set, newId), nowMs);
 }
 
 export async function deleteSetlist(sql: Sql, id: string) {

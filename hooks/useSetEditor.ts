@@ -2,9 +2,8 @@ import { useState } from "react";
 
 import { saveSetlist } from "@/db/setlists";
 import { Refusal } from "@/lib/errors";
-import { toEntryDraft } from "@/lib/input/entryRows";
 import { setForm, setFormValues } from "@/lib/input/setForm";
-import type { SetPlan } from "@/lib/records/setlist";
+import { toEntryDraft, type SetPlan } from "@/lib/records/setlist";
 import type { ClockReading } from "@/lib/timer/timeline";
 import { clock } from "@/platform/clock";
 import { newId } from "@/platform/ids";

@@ -13,12 +13,12 @@ export function EntryList({ entries: { rows, edit }, header, footer }: Props) {
   return (
     <DraggableFlatList
       {...SCROLL_PROPS}
-      data={rows}
-      keyExtractor={(row) => row.id}
-      renderItem={({ item, getIndex, drag, isActive }) => (
+      // The list does not redraw a row whose index alone has changed.
+      data={rows.map((row, index) => ({ row, index }))}
+      keyExtractor={({ row }) => row.id}
+      renderItem={({ item, drag, isActive }) => (
         <EntryCard
-          row={item}
-          index={getIndex() ?? 0}
+          {...item}
           edit={edit}
           isDragged={isActive}
           onGrab={drag}

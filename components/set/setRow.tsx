@@ -1,15 +1,22 @@
 import { router } from "expo-router";
+import Copy from "lucide-react-native/icons/copy";
 
+import { Button } from "@/components/ui/button";
 import { Card, CardButton } from "@/components/ui/card";
+import { Confirmation } from "@/components/ui/confirmation";
+import { DeleteButton } from "@/components/ui/deleteButton";
+import { FailureNotice } from "@/components/ui/failureNotice";
 import { toneOfDifference } from "@/components/ui/figure";
 import { Column, Row } from "@/components/ui/stack";
 import { Caption, Text } from "@/components/ui/text";
+import { useSetActions } from "@/hooks/useSets";
 import { formatDate, formatDuration } from "@/lib/format";
 import type { SetSummary } from "@/lib/records/setlist";
 import { countOf, dotted } from "@/lib/text";
 
 export function SetRow({ set }: { set: SetSummary }) {
   const { id, plannedSec, targetSec } = set;
+  const { duplicate, remove } = useSetActions(id);
   const event = dotted(set.eventAt && formatDate(set.eventAt), set.venueName);
   return (
     <Card testID="set-row">
@@ -41,7 +48,29 @@ export function SetRow({ set }: { set: SetSummary }) {
             </Caption>
           </CardButton>
         </Column>
+        <Button
+          label="Duplicate"
+          accessibilityHint={set.name}
+          icon={Copy}
+          variant="ghost"
+          size="icon"
+          onPress={() => duplicate.run()}
+        />
+        <DeleteButton
+          size="icon"
+          accessibilityHint={set.name}
+          confirmation={(close) => (
+            <Confirmation
+              title={`Delete “${set.name}”?`}
+              message="Its songs stay in your library, and its performances stay in History."
+              verb="Delete"
+              onConfirm={remove.run}
+              onClose={close}
+            />
+          )}
+        />
       </Row>
+      <FailureNotice failure={duplicate.failure ?? remove.failure} />
     </Card>
   );
 }

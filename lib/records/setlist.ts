@@ -64,3 +64,9 @@ export type SetSummary = Pick<
   Setlist,
   "id" | "name" | "eventAt" | "venueName" | "targetSec"
 > & { entryCount: number; plannedSec: number };
+
+/** Drops whatever was joined to an entry. */
+export function toEntryDraft(entry: EntryDraft): EntryDraft {
+  const { id, kind, songId, breakLabel, plannedSec } = entry;
+  return { id, kind, songId, breakLabel, plannedSec };
+}
