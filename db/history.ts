@@ -1,24 +1,40 @@
+import { Refusal } from "@/lib/errors";
 import type {
   EffectiveEntry,
   PerformanceDetail,
   PerformanceSummary,
 } from "@/lib/records/history";
 import type { Correction } from "@/lib/records/performance";
+import { instantAfter } from "@/lib/records/revision";
+import type { Period, PeriodTotals } from "@/lib/stats";
 import { replay } from "@/lib/timer/fold";
 import type { Sql } from "./database";
+import { insertRows } from "./rows";
 import { getEvents } from "./trail";
 
-/** Ended performances, newest first, from `since` on if it is given. */
-export function listPerformances(
-  sql: Sql,
-  limit: number,
-  since: string | null,
-) {
+const IN_PERIOD =
+  "julianday(startedAt) >= julianday(?) AND julianday(startedAt) < julianday(?)";
+
+/** Ended performances, newest first. */
+export function listPerformances(sql: Sql, limit: number, period?: Period) {
   return sql.getAllAsync<PerformanceSummary>(
-    `SELECT * FROM performanceSummaries
-     WHERE julianday(startedAt) >= coalesce(julianday(?), 0)
+    `SELECT * FROM performanceSummaries ${period ? `WHERE ${IN_PERIOD}` : ""}
      ORDER BY julianday(startedAt) DESC LIMIT ?`,
-    [since, limit],
+    period ? [period.since, period.until, limit] : [limit],
+  );
+}
+
+/** Null when the period holds no performance. */
+export function getPeriodTotals(sql: Sql, { since, until }: Period) {
+  return sql.getFirstAsync<PeriodTotals>(
+    `WITH gigs AS MATERIALIZED
+       (SELECT * FROM performanceSummaries WHERE ${IN_PERIOD})
+     SELECT count(*) AS count, sum(status = 'aborted') AS abortedCount,
+       sum(plannedSec) AS plannedSec, sum(actualSec) AS actualSec,
+       sum(skippedCount) AS skippedCount,
+       max(max(plannedSec, actualSec)) AS longestSec
+     FROM gigs HAVING count(*) > 0`,
+    [since, until],
   );
 }
 
@@ -42,4 +58,30 @@ export async function getPerformanceDetail(
   );
   const pausedSec = Math.round(replay(entries, events).state.pausedMs / 1000);
   return { ...summary, entries, events, corrections, pausedSec };
+}
+
+export async function addCorrection(
+  sql: Sql,
+  fields: Pick<Correction, "id" | "perfEntryId" | "newSec" | "reason">,
+  nowMs: number,
+) {
+  const entry = await sql.getFirstAsync<EffectiveEntry>(
+    "SELECT * FROM effectiveEntries WHERE id = ?",
+    [fields.perfEntryId],
+  );
+  if (!entry || entry.effectiveSec === null) {
+    throw new Refusal("Only a completed or skipped entry can be corrected.");
+  }
+  const correction: Correction = {
+    ...fields,
+    performanceId: entry.performanceId,
+    oldSec: entry.effectiveSec,
+    at: instantAfter(entry.correctedAt, nowMs),
+  };
+  await insertRows(sql, "corrections", [correction]);
+}
+
+/** Its entries, events and corrections go with it. */
+export async function deletePerformance(sql: Sql, id: string) {
+  await sql.runAsync("DELETE FROM performances WHERE id = ?", [id]);
 }

@@ -3,6 +3,7 @@ import { useIsFocused } from "expo-router";
 
 import type { Sql, SqlValue } from "@/db/database";
 import { messageOf } from "@/lib/errors";
+import { clock } from "@/platform/clock";
 import { useServices } from "./useServices";
 
 export type Query<T> = {
@@ -39,9 +40,14 @@ export function useQueryWhile<Args extends SqlValue[], T>(
     }
     void load();
     const stopListening = database.onChange(load);
+    // "The last 7 days" may have moved on while the app was away.
+    const stopWatching = clock.onAppActiveChange(
+      (isActive) => isActive && load(),
+    );
     return () => {
       isCurrent = false;
       stopListening();
+      stopWatching();
     };
   }, [database, isEnabled, read, argsJson, attempt]);
 

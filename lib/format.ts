@@ -50,6 +50,8 @@ export function formatTimeOfDay(wallMs: number): string {
 
 export const formatTimestamp = (iso: string) => dayjs(iso).format("HH:mm:ss");
 
+export const formatDay = (iso: string) => dayjs(iso).format("D MMM");
+
 export const hasTimeOfDay = (iso: string) => iso.includes("T");
 
 /** "Sat 9 Jan 2027, 21:00" in local time; a bare date gets no time. */

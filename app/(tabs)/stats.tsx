@@ -1,5 +1,1 @@
-import { TabScreen } from "@/components/shell/tabScreen";
-
-export default function StatsRoute() {
-  return <TabScreen title="Stats">{null}</TabScreen>;
-}
+export { StatsView as default } from "@/components/stats/statsView";

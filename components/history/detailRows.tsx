@@ -2,13 +2,13 @@ import { Card, CardBody } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
 import { Column, Row } from "@/components/ui/stack";
 import { Caption, Text } from "@/components/ui/text";
-import { formatDuration, formatTimestamp } from "@/lib/format";
+import { formatDate, formatDuration, formatTimestamp } from "@/lib/format";
 import {
   EVENT_WORDS,
   OUTCOME_WORDS,
   type EffectiveEntry,
 } from "@/lib/records/history";
-import type { PerfEvent } from "@/lib/records/performance";
+import type { Correction, PerfEvent } from "@/lib/records/performance";
 
 export function EntryResult({ entry }: { entry: EffectiveEntry }) {
   const { actualSec, effectiveSec, correctedAt } = entry;
@@ -56,5 +56,23 @@ export function EventLine({ event, title }: EventProps) {
         {title !== undefined && <Caption> · {title}</Caption>}
       </Text>
     </Row>
+  );
+}
+
+type CorrectionProps = { correction: Correction; title: string | undefined };
+
+export function CorrectionCard({ correction, title }: CorrectionProps) {
+  const { oldSec, newSec, reason, at } = correction;
+  return (
+    <Card testID="correction-row">
+      <CardBody>
+        <Text variant="strong">{title}</Text>
+        <Text variant="mono">
+          {formatDuration(oldSec)} → {formatDuration(newSec)}
+        </Text>
+        <Text>{reason}</Text>
+        <Caption>{formatDate(at)}</Caption>
+      </CardBody>
+    </Card>
   );
 }

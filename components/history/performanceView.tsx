@@ -1,22 +1,32 @@
+import { useState } from "react";
 import { FlatList } from "react-native";
 import { router } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import Pencil from "lucide-react-native/icons/pencil";
 
 import { TabScreen } from "@/components/shell/tabScreen";
 import { Button } from "@/components/ui/button";
+import { Confirmation } from "@/components/ui/confirmation";
+import { DeleteButton } from "@/components/ui/deleteButton";
+import { FailureNotice } from "@/components/ui/failureNotice";
 import { LIST_PROPS } from "@/components/ui/scroll";
 import { Column } from "@/components/ui/stack";
 import { Caption, Heading, Text } from "@/components/ui/text";
+import { useDeletePerformance } from "@/hooks/useHistory";
 import { formatDuration } from "@/lib/format";
 import type { PerformanceDetail } from "@/lib/records/history";
-import { EntryResult, EventLine } from "./detailRows";
+import { CorrectionSheet } from "./correctionSheet";
+import { CorrectionCard, EntryResult, EventLine } from "./detailRows";
 import { PerformanceLine } from "./performanceLine";
 import { TotalsRow } from "./totalsRow";
 
 const leave = () => router.dismissTo("/history");
 
 export function PerformanceView({ detail }: { detail: PerformanceDetail }) {
-  const { entries, events } = detail;
+  const { entries, events, corrections } = detail;
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const remove = useDeletePerformance(detail.id);
+  const played = entries.filter((entry) => entry.actualSec !== null);
   const heading = (title: string) => (
     <Heading key={title} style={{ paddingTop: 12 }}>
       {title}
@@ -26,6 +36,14 @@ export function PerformanceView({ detail }: { detail: PerformanceDetail }) {
   const rows = [
     heading("Entries"),
     ...entries.map((entry) => <EntryResult key={entry.id} entry={entry} />),
+    ...(corrections.length > 0 ? [heading("Corrections")] : []),
+    ...corrections.map((correction) => (
+      <CorrectionCard
+        key={correction.id}
+        correction={correction}
+        title={entries.find(({ id }) => id === correction.perfEntryId)?.title}
+      />
+    )),
     heading("Event trail"),
     ...events.map((event) => (
       <EventLine
@@ -48,7 +66,28 @@ export function PerformanceView({ detail }: { detail: PerformanceDetail }) {
           onPress={leave}
         />
       }
+      after={
+        <DeleteButton
+          size="icon"
+          confirmation={(close) => (
+            <Confirmation
+              title="Delete this performance?"
+              message="Its entries, event trail and corrections will be deleted with it. This cannot be undone."
+              verb="Delete"
+              onConfirm={remove.run}
+              onClose={close}
+            />
+          )}
+        />
+      }
     >
+      <FailureNotice failure={remove.failure} />
+      {isCorrecting && (
+        <CorrectionSheet
+          entries={played}
+          onClose={() => setIsCorrecting(false)}
+        />
+      )}
       <FlatList
         {...LIST_PROPS}
         windowSize={21}
@@ -62,6 +101,13 @@ export function PerformanceView({ detail }: { detail: PerformanceDetail }) {
               Time paused{" "}
               <Text variant="mono">{formatDuration(detail.pausedSec)}</Text>
             </Caption>
+            <Button
+              label="Add correction"
+              icon={Pencil}
+              variant="outline"
+              disabled={played.length === 0}
+              onPress={() => setIsCorrecting(true)}
+            />
           </Column>
         }
       />
