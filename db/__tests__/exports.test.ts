@@ -1,0 +1,132 @@
+import { parse } from "csv-parse/sync";
+
+import { exportText } from "@/db/exports";
+import { addCorrection } from "@/db/history";
+import { saveSetlist } from "@/db/setlists";
+import { saveSong } from "@/db/songs";
+import { Phone } from "@/test/phone";
+import { NOW, setDraft, songDraft } from "@/test/records";
+import { openTestDatabase } from "@/test/sqlite";
+
+const readCsv = async (sql, kind) =>
+  parse(await exportText(sql, kind, "csv"), {
+    bom: true,
+    columns: true,
+    record_delimiter: "\r\n",
+  });
+
+test.each([
+  ['Você disse "não", né', ""],
+  ["One\nTwo\r\nThree", ""],
+  ["+44", "'"],
+  ["=1+1", "'"],
+  ["=1+1\nsecond line", "'"],
+  ["-x", "'"],
+  ["@home", "'"],
+  ["\tx", "'"],
+])("%j reads back from CSV", async (text, guard) => {
+  const { connection: sql } = await openTestDatabase();
+  await saveSong(
+    sql,
+    songDraft("a", { title: text, notes: text, bpm: 98 }),
+    NOW,
+  );
+  expect(await readCsv(sql, "songs")).toMatchObject([
+    {
+      title: guard + text,
+      notes: guard + text,
+      bpm: "98",
+      target_sec: "240",
+      target: "4:00",
+    },
+  ]);
+});
+
+test("an empty export is a byte order mark and a header", async () => {
+  const { connection: sql } = await openTestDatabase();
+  expect(await exportText(sql, "songs", "csv")).toBe(
+    "\uFEFFtitle,artist,key,bpm,target_sec,target,tags,cue,notes\r\n",
+  );
+});
+
+describe("after a gig", () => {
+  let sql;
+  beforeAll(async () => {
+    const phone = await Phone.performing([240, 3600, 60], { targetSec: 3600 });
+    sql = phone.connection;
+    const perfEntryId = phone.live.entries[0].id;
+    for (const [sec, type] of [
+      [250, "complete_entry"],
+      [3, "skip"],
+      [1, "abort"],
+    ]) {
+      await phone.wait(sec * 1000);
+      await phone.tap(type);
+    }
+    await addCorrection(
+      sql,
+      { id: "1", perfEntryId, newSec: 1, reason: "Typo" },
+      NOW,
+    );
+    await addCorrection(
+      sql,
+      { id: "0", perfEntryId, newSec: 245, reason: "Late tap" },
+      NOW,
+    );
+    await saveSetlist(sql, setDraft("Empty", []), NOW);
+  });
+
+  test("sets have a row for each entry, and one if empty", async () => {
+    expect(await readCsv(sql, "sets")).toMatchObject([
+      { set_name: "Empty", position: "", title: "", planned: "" },
+      {
+        set_name: "Friday",
+        position: "1",
+        title: "Song 1",
+        target_sec: "3600",
+      },
+      { position: "2", planned_sec: "3600", planned: "60:00" },
+      { position: "3" },
+    ]);
+  });
+
+  test("history has recorded and effective times", async () => {
+    expect(await readCsv(sql, "history")).toMatchObject([
+      {
+        set_name: "Friday",
+        started_at: "2027-01-09T21:00:00.000Z",
+        status: "aborted",
+        planned_sec: "240",
+        actual_sec: "250",
+        effective_sec: "245",
+        effective: "4:05",
+        correction_reason: "Late tap",
+      },
+      {
+        outcome: "skipped",
+        actual_sec: "3",
+        effective_sec: "3",
+        correction_reason: "",
+      },
+      { outcome: "not_reached", actual_sec: "", effective: "" },
+    ]);
+  });
+
+  test.each([
+    ["songs", "3 songs · total 1:05:00\n\n1. Song 1\n    4:00\n"],
+    [
+      "sets",
+      "2. Song 2 (1:00:00, from 4:00)\n3. Song 3 (1:00, from 1:04:00)\nTotal 1:05:00 · target 1:00:00 (+5:00)\n",
+    ],
+    [
+      "history",
+      "Sat 9 Jan 2027, 21:00 · aborted\n1. Song 1 · completed · planned 4:00 · actual 4:05, from 0:00\n    Corrected from 4:10: Late tap\n",
+    ],
+    [
+      "history",
+      "3. Song 3 · not reached · planned 1:00\nTotal planned 1:04:00 · actual 4:08 (-59:52)\n",
+    ],
+  ])("the text of %s", async (kind, part) => {
+    expect(await exportText(sql, kind, "txt")).toContain(part);
+  });
+});

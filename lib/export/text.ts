@@ -1,0 +1,110 @@
+// Plain text to hand to a bandmate. It does not rely on a fixed-width font.
+import { sumBy } from "@/lib/collections";
+import {
+  formatDate,
+  formatDifference,
+  formatDuration,
+  formatKeyAndTempo,
+} from "@/lib/format";
+import { OUTCOME_WORDS, type EffectiveEntry } from "@/lib/records/history";
+import type { SetPlan } from "@/lib/records/setlist";
+import type { Song } from "@/lib/records/song";
+import { countOf, dotted } from "@/lib/text";
+import type { ExportedPerformance, Writer } from "./kinds";
+
+type Line = string | null | false;
+
+const lines = (parts: Line[], separator = "\n") =>
+  parts.filter(Boolean).join(separator);
+
+const numbered = (index: number, head: string, ...details: Line[]) =>
+  lines([`${index + 1}. ${head}`, ...details]).replaceAll("\n", "\n    ");
+
+const page = (title: string, blocks: string[]) =>
+  `${lines([title, ...blocks], "\n\n")}\n`;
+
+function songBlock(song: Song, index: number): string {
+  return numbered(
+    index,
+    dotted(song.title, song.artist),
+    dotted(
+      formatDuration(song.targetSec),
+      formatKeyAndTempo(song.key, song.bpm),
+    ),
+    song.tags.length > 0 && `Tags: ${song.tags.join(", ")}`,
+    song.cue && `Cue: ${song.cue}`,
+    song.notes,
+  );
+}
+
+function setBlock(set: SetPlan): string {
+  let runningSec = 0;
+  const entries = set.entries.map((entry, index) => {
+    const from = formatDuration(runningSec);
+    runningSec += entry.durationSec;
+    return numbered(
+      index,
+      `${entry.title} (${formatDuration(entry.durationSec)}, from ${from})`,
+      dotted(formatKeyAndTempo(entry.key, entry.bpm), entry.cue),
+    );
+  });
+  return lines([
+    `== ${set.name} ==`,
+    dotted(
+      set.eventName,
+      set.eventAt && formatDate(set.eventAt),
+      set.venueName,
+    ),
+    set.venueNotes,
+    ...entries,
+    dotted(
+      `Total ${formatDuration(runningSec)}`,
+      set.targetSec !== null &&
+        `target ${formatDuration(set.targetSec)} (${formatDifference(runningSec - set.targetSec)})`,
+    ),
+  ]);
+}
+
+function performanceBlock(performance: ExportedPerformance): string {
+  const { plannedSec, actualSec } = performance;
+  let runningSec = 0;
+  const entryLine = (entry: EffectiveEntry) => {
+    const from = formatDuration(runningSec);
+    runningSec += entry.effectiveSec ?? 0;
+    return numbered(
+      entry.position,
+      dotted(
+        entry.title,
+        OUTCOME_WORDS[entry.outcome],
+        `planned ${formatDuration(entry.plannedSec)}`,
+        entry.effectiveSec !== null &&
+          `actual ${formatDuration(entry.effectiveSec)}, from ${from}`,
+      ),
+      entry.correctionReason &&
+        `Corrected from ${formatDuration(entry.actualSec ?? 0)}: ${entry.correctionReason}`,
+    );
+  };
+  return lines([
+    `== ${performance.setName} ==`,
+    dotted(formatDate(performance.startedAt), performance.status),
+    ...performance.entries.map(entryLine),
+    `Total planned ${formatDuration(plannedSec)} · actual ${formatDuration(actualSec)} (${formatDifference(actualSec - plannedSec)})`,
+  ]);
+}
+
+export const textWriter: Writer = {
+  songs: (songs) =>
+    page(
+      dotted(
+        countOf(songs.length, "song"),
+        `total ${formatDuration(sumBy(songs, (song) => song.targetSec))}`,
+      ),
+      songs.map(songBlock),
+    ),
+  sets: (sets) => page(countOf(sets.length, "set"), sets.map(setBlock)),
+  history: (performances) =>
+    page(
+      countOf(performances.length, "performance"),
+      performances.map(performanceBlock),
+    ),
+};
