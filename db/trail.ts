@@ -1,3 +1,4 @@
+import { groupBy } from "@/lib/collections";
 import type {
   Correction,
   PerfEntry,
@@ -39,6 +40,12 @@ export async function getTrail(sql: Sql, id: string): Promise<Trail | null> {
   return { performance, entries, events: await getEvents(sql, id) };
 }
 
+/** A backup may list events in any order; the guards take them in one. */
+const inSeqOrder = (events: PerfEvent[]) =>
+  [...groupBy(events, (event) => event.performanceId).values()].flatMap(
+    (trail) => trail.sort((a, b) => a.seq - b.seq),
+  );
+
 /** Performances go in last: once one exists, the guards seal its rows. */
 export async function insertPerformances(
   sql: Sql,
@@ -50,7 +57,7 @@ export async function insertPerformances(
   },
 ) {
   await insertRows(sql, "perfEntries", records.perfEntries);
-  await insertRows(sql, "events", records.events);
+  await insertRows(sql, "events", inSeqOrder(records.events));
   await insertRows(sql, "corrections", records.corrections);
   await insertRows(sql, "performances", records.performances);
 }

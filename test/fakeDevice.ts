@@ -12,3 +12,6 @@ jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
+jest.mock("expo-file-system", () => jest.requireActual("./fakeFileSystem"));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));

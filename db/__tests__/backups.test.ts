@@ -1,0 +1,235 @@
+import fc from "fast-check";
+
+import { createBackup, inspectBackup, restoreBackup } from "@/db/backups";
+import { addCorrection } from "@/db/history";
+import { getPayload, putPayload } from "@/db/payload";
+import { saveSetlist } from "@/db/setlists";
+import { saveSetting } from "@/db/settings";
+import { saveSong } from "@/db/songs";
+import { safetyFolder } from "@/platform/safetyFolder";
+import { backupText } from "@/test/backupFiles";
+import { File, files } from "@/test/fakeFileSystem";
+import { Generator } from "@/test/generate";
+import { anyDeeds, live } from "@/test/histories";
+import { Phone } from "@/test/phone";
+import { NOW, setDraft, songDraft } from "@/test/records";
+import { dump } from "@/test/sqlite";
+
+beforeEach(() => files.clear());
+afterEach(() => jest.restoreAllMocks());
+
+const generated = (seed) =>
+  new Generator(seed, NOW).payload(
+    { songs: 4, sets: 2, performances: 2 },
+    { setLength: 3 },
+  );
+
+async function phoneWith(payload) {
+  const phone = new Phone();
+  await phone.launch();
+  if (payload) await phone.database.write((sql) => putPayload(sql, payload));
+  return phone;
+}
+
+const backUp = (phone) => createBackup(phone.database, NOW);
+const dataOf = (phone) => phone.database.read(getPayload);
+const safetyNames = async () =>
+  (await safetyFolder.list()).map(({ name }) => name).sort();
+
+async function restore(phone, text, mode, safetyName = null) {
+  const { source, preview } = await inspectBackup(
+    phone.database,
+    text,
+    safetyName,
+  );
+  await restoreBackup(phone.database, source, mode, NOW, () => {});
+  return preview;
+}
+
+const check = (...args) =>
+  fc.assert(fc.asyncProperty(...args), {
+    seed: 5,
+    numRuns: process.env.SOAK ? 1000 : 50,
+  });
+
+test("the app accepts any backup it wrote, and Replace gives the same data", () =>
+  check(anyDeeds, anyDeeds, async (there, here) => {
+    const [source, target] = [await phoneWith(), await phoneWith()];
+    await live(source, there);
+    await live(target, here);
+    await restore(target, await backUp(source), "replace");
+    expect(dump(target.raw)).toEqual(dump(source.raw));
+  }));
+
+test("Merge loses no history from either side, and twice equals once", () =>
+  check(anyDeeds, anyDeeds, anyDeeds, async (shared, there, here) => {
+    const [source, target] = [await phoneWith(), await phoneWith()];
+    await live(source, shared);
+    await restore(target, await backUp(source), "replace");
+    await live(source, there);
+    await live(target, here);
+    const [before, text] = [await dataOf(target), await backUp(source)];
+
+    await restore(target, text, "merge");
+    const after = await dataOf(target);
+    for (const side of [before, await dataOf(source)]) {
+      for (const kind of [
+        "performances",
+        "perfEntries",
+        "events",
+        "corrections",
+      ]) {
+        expect(after[kind]).toEqual(expect.arrayContaining(side[kind]));
+      }
+    }
+    await restore(target, text, "merge");
+    expect(JSON.parse(await backUp(target)).payload).toEqual(after);
+  }));
+
+test.each([
+  ["newer", 1, "theirs"],
+  ["as new", 0, "ours"],
+  ["older", -1, "ours"],
+])(
+  "Merge of a song and a set that are %s there",
+  async (_, aheadMs, winner) => {
+    const phones = { ours: await phoneWith(), theirs: await phoneWith() };
+    for (const [name, phone] of Object.entries(phones)) {
+      const at = NOW + (name === "theirs" ? aheadMs : 0);
+      await phone.database.write(async (sql) => {
+        await saveSong(sql, songDraft("song", { title: name }), at);
+        await saveSetlist(
+          sql,
+          setDraft("set", Array(name.length).fill("song")),
+          at,
+        );
+      });
+    }
+    const expected = await dataOf(phones[winner]);
+    await restore(phones.ours, await backUp(phones.theirs), "merge");
+    expect(await dataOf(phones.ours)).toEqual(expected);
+    expect(await safetyNames()).toHaveLength(winner === "theirs" ? 1 : 0);
+  },
+);
+
+test("the preview counts new, matching, conflicting and local-only records", async () => {
+  const [ours, theirs] = [
+    await phoneWith(generated(1)),
+    await phoneWith(generated(1)),
+  ];
+  const { songs, setlists, perfEntries } = generated(1);
+  await ours.database.write((sql) =>
+    saveSong(sql, songDraft("only here"), NOW),
+  );
+  await theirs.database.write(async (sql) => {
+    await saveSong(sql, songDraft("only there"), NOW);
+    await saveSong(sql, songDraft(songs[0].id), NOW);
+    await sql.runAsync("DELETE FROM entries WHERE setId = ? AND position = 2", [
+      setlists[0].id,
+    ]);
+    await addCorrection(
+      sql,
+      { id: "c", perfEntryId: perfEntries[0].id, newSec: 1, reason: "Why" },
+      NOW,
+    );
+  });
+  expect(await restore(ours, await backUp(theirs), "merge")).toEqual({
+    songs: { new: 1, matching: 3, conflicting: 1, localOnly: 1 },
+    sets: { new: 0, matching: 1, conflicting: 1, localOnly: 0 },
+    performances: { new: 0, matching: 1, conflicting: 1, localOnly: 0 },
+    localOnlyCorrections: 0,
+  });
+  expect(ours.rows("SELECT reason FROM corrections WHERE id = 'c'")).toEqual([
+    ["Why"],
+  ]);
+});
+
+test("records restore in any order, and the settings stay", async () => {
+  const reversed = Object.fromEntries(
+    Object.entries(generated(1)).map(([kind, records]) => [
+      kind,
+      records.reverse(),
+    ]),
+  );
+  const phone = await phoneWith();
+  await phone.database.write((sql) => saveSetting(sql, "keepAwake", false));
+  await restore(phone, backupText(reversed), "replace");
+  expect(await dataOf(phone)).toEqual(
+    await dataOf(await phoneWith(generated(1))),
+  );
+  expect(phone.rows("SELECT keepAwake FROM settings")).toEqual([[0]]);
+  expect(await safetyNames()).toEqual([]);
+});
+
+test.each(["merge", "replace"])(
+  "a failure at any statement of %s changes nothing",
+  async (mode) => {
+    const phone = await phoneWith(generated(1));
+    const before = dump(phone.raw);
+    const { source } = await inspectBackup(
+      phone.database,
+      backupText(generated(2)),
+      null,
+    );
+    let index = 0;
+    for (; ; index++) {
+      const wasReached = phone.failStatement(index);
+      await restoreBackup(phone.database, source, mode, NOW, () => {}).catch(
+        () => {},
+      );
+      await phone.settle();
+      if (!wasReached()) break;
+      expect(dump(phone.raw)).toEqual(before);
+    }
+    expect(index).toBeGreaterThan(15);
+    expect(dump(phone.raw)).not.toEqual(before);
+  },
+);
+
+test.each([
+  [
+    "cannot be written",
+    () =>
+      jest.spyOn(File.prototype, "write").mockImplementation(() => {
+        throw new Error("No space");
+      }),
+  ],
+  [
+    "reads back short",
+    () => jest.spyOn(safetyFolder, "read").mockResolvedValue("{"),
+  ],
+])("Replace stops if the safety backup %s", async (_, spoil) => {
+  const phone = await phoneWith(generated(1));
+  const before = dump(phone.raw);
+  spoil();
+  await expect(
+    restore(phone, backupText(generated(2)), "replace"),
+  ).rejects.toThrow("safety backup");
+  expect(dump(phone.raw)).toEqual(before);
+  expect(await safetyNames()).toEqual([]);
+});
+
+test("five safety backups are kept, and never is the one being restored pruned", async () => {
+  const named = (...numbers) => numbers.map((n) => `safety-backup-${n}.json`);
+  const phone = await phoneWith(generated(1));
+  for (let seed = 2; seed <= 7; seed++) {
+    await restore(phone, backupText(generated(seed)), "replace");
+  }
+  expect(await safetyNames()).toEqual(named(2, 3, 4, 5, 6));
+
+  const [oldest] = named(2);
+  await restore(phone, await safetyFolder.read(oldest), "replace", oldest);
+  expect(await dataOf(phone)).toEqual(
+    await dataOf(await phoneWith(generated(2))),
+  );
+  expect(await safetyNames()).toEqual(named(2, 3, 4, 5, 6, 7));
+});
+
+test("neither backup nor restore runs during a performance", async () => {
+  const phone = await Phone.performing([60]);
+  const source = { payload: generated(1), safetyName: null };
+  await expect(backUp(phone)).rejects.toThrow("running performance");
+  await expect(
+    restoreBackup(phone.database, source, "replace", NOW, () => {}),
+  ).rejects.toThrow("running performance");
+});

@@ -1,0 +1,44 @@
+import { getSettings, saveSetting } from "@/db/settings";
+import { safetyBackupsIn } from "@/lib/backup/safetyNames";
+import { datedFile } from "@/lib/files";
+import { toIso } from "@/lib/format";
+import { clock } from "@/platform/clock";
+import { shareFile } from "@/platform/files";
+import { safetyFolder } from "@/platform/safetyFolder";
+import { useAction } from "./useAction";
+import { useQuery } from "./useQuery";
+import { useServices } from "./useServices";
+
+// Loaded on first use, to keep it off the launch path.
+export const loadBackups = () => import("@/db/backups");
+
+export function useCreateBackup() {
+  const { database } = useServices();
+  const lastBackupAt = useQuery(getSettings).data?.lastBackupAt;
+  const create = useAction("The backup could not be made.", async () => {
+    const { createBackup } = await loadBackups();
+    const nowMs = clock.read().wallMs;
+    const text = await createBackup(database, nowMs);
+    await shareFile(datedFile("backup", "json", text, nowMs));
+    await database.write((sql) =>
+      saveSetting(sql, "lastBackupAt", toIso(nowMs)),
+    );
+  });
+  return { ...create, lastBackupAt };
+}
+
+const listSafetyBackups = async () =>
+  safetyBackupsIn(await safetyFolder.list());
+
+export type SafetyBackup = Awaited<
+  ReturnType<typeof listSafetyBackups>
+>[number];
+
+export const useSafetyBackups = () => useQuery(listSafetyBackups);
+
+export function useShareSafetyBackup({ name, savedAtMs }: SafetyBackup) {
+  return useAction("The safety backup could not be shared.", async () => {
+    const text = await safetyFolder.read(name);
+    await shareFile(datedFile("safety-backup", "json", text, savedAtMs));
+  });
+}

@@ -1,0 +1,33 @@
+import type { safetyFolder as phoneFolder } from "./safetyFolder";
+
+async function folder() {
+  const root = await navigator.storage.getDirectory();
+  return root.getDirectoryHandle("safety-backups", { create: true });
+}
+
+export const safetyFolder: typeof phoneFolder = {
+  async list() {
+    const files = [];
+    for await (const handle of (await folder()).values()) {
+      if (handle.kind !== "file") continue;
+      const { name, size, lastModified } = await handle.getFile();
+      // A write lands whole when it closes; one cut short leaves an empty file.
+      if (size > 0) files.push({ name, savedAtMs: lastModified });
+    }
+    return files;
+  },
+
+  async read(name) {
+    const handle = await (await folder()).getFileHandle(name);
+    return (await handle.getFile()).text();
+  },
+
+  async write(name, text) {
+    const handle = await (await folder()).getFileHandle(name, { create: true });
+    const stream = await handle.createWritable();
+    await stream.write(text);
+    await stream.close();
+  },
+
+  remove: async (name) => (await folder()).removeEntry(name),
+};
