@@ -1,10 +1,10 @@
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { PortalHost } from "@rn-primitives/portal";
 
 import { LaunchGate } from "@/components/shell/launchGate";
 import { RootNavigator } from "@/components/shell/rootNavigator";
+import { WithPortalHost } from "@/components/ui/portal";
 
 export const unstable_settings = { anchor: "(tabs)" };
 
@@ -15,8 +15,9 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <StatusBar />
       <LaunchGate>
-        <RootNavigator />
-        <PortalHost />
+        <WithPortalHost>
+          <RootNavigator />
+        </WithPortalHost>
       </LaunchGate>
     </GestureHandlerRootView>
   );

@@ -29,6 +29,11 @@ export function useForm<Values extends Record<string, string>, Output>(
       focusRequest: refused?.name === name ? refused.count : undefined,
     }),
 
+    reset() {
+      setValues(initial);
+      setRefused(undefined);
+    },
+
     /** The checked values, or null after pointing at the first bad field. */
     submit(): Output | null {
       const result = schema.safeParse(values);

@@ -9,7 +9,7 @@ import {
 const [name = "", ...rest] = process.argv.slice(2);
 const args = rest.map((arg) => JSON.stringify(arg)).join(" ");
 
-const buildWeb = () => run("expo export --platform web --output-dir dist");
+const buildWeb = (env = {}) => run("expo export -p web --output-dir dist", env);
 
 /** @type {Record<string, () => void>} */
 const tasks = {
@@ -29,15 +29,18 @@ const tasks = {
     run(
       `expo export -p android -p ios --output-dir build/phones ${isArmLinux ? "--no-bytecode" : ""}`,
     );
-    buildWeb();
+    buildWeb({ FEEDBACK_URL: "" });
+    run("expo export -p web --output-dir build/with-feedback", {
+      FEEDBACK_URL: "/feedback",
+    });
     run("playwright test");
   },
   soak() {
     installNodeSqlite();
     installBrowser();
-    run("jest --selectProjects ios --testPathPattern gigModel", { SOAK: "1" });
+    run("jest gigModel backup --selectProjects ios", { SOAK: "1" });
     buildWeb();
-    run("playwright test kill", { SOAK: "1" });
+    run("playwright test --grep SIGKILL", { SOAK: "1" });
   },
   bench() {
     installBrowser();

@@ -1,5 +1,1 @@
-import { TabScreen } from "@/components/shell/tabScreen";
-
-export default function SettingsRoute() {
-  return <TabScreen title="Settings">{null}</TabScreen>;
-}
+export { SettingsView as default } from "@/components/settings/settingsView";

@@ -17,12 +17,7 @@ export function EntryList({ entries: { rows, edit }, header, footer }: Props) {
       data={rows.map((row, index) => ({ row, index }))}
       keyExtractor={({ row }) => row.id}
       renderItem={({ item, drag, isActive }) => (
-        <EntryCard
-          {...item}
-          edit={edit}
-          isDragged={isActive}
-          onGrab={drag}
-        />
+        <EntryCard {...item} edit={edit} isDragged={isActive} onGrab={drag} />
       )}
       onDragEnd={({ from, to }) => edit.move(from, to)}
       // Without it, the list's pan gesture takes touches meant for scrolling.

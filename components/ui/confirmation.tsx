@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useContext, useEffect } from "react";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import * as AlertDialog from "@rn-primitives/alert-dialog";
 
@@ -6,6 +6,7 @@ import { RADII } from "@/constants/theme";
 import { useBackButton } from "@/hooks/useBackButton";
 import { ColorsContext, useColors } from "@/hooks/useColors";
 import { Button } from "./button";
+import { PortalHostContext } from "./portal";
 import { Row } from "./stack";
 import { Heading, Text } from "./text";
 
@@ -22,6 +23,7 @@ type Props = {
 export function Confirmation(props: Props) {
   const { title, message, verb, onConfirm, onClose } = props;
   const colors = useColors();
+  const hostName = useContext(PortalHostContext);
   useBackButton(true, onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -32,7 +34,7 @@ export function Confirmation(props: Props) {
 
   return (
     <AlertDialog.Root open onOpenChange={onClose} style={styles.anchor}>
-      <AlertDialog.Portal>
+      <AlertDialog.Portal hostName={hostName}>
         {/* On a phone the portal draws outside this tree and its colours. */}
         <ColorsContext value={colors}>
           <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
@@ -81,6 +83,8 @@ const styles = StyleSheet.create({
   scrim: {
     position: "absolute",
     inset: 0,
+    // Above react-native-web's modals.
+    zIndex: 10_000,
     alignItems: "center",
     justifyContent: "center",
     padding: 20,

@@ -6,6 +6,7 @@ import { useBackButton } from "@/hooks/useBackButton";
 import { CancelButton } from "./cancelButton";
 import { Header } from "./header";
 import { Page } from "./page";
+import { WithPortalHost } from "./portal";
 
 type Props = {
   title: string;
@@ -28,14 +29,16 @@ export function Sheet(props: Props) {
     >
       {/* A modal is a window of its own, with its own insets. */}
       <SafeAreaProvider>
-        <Page>
-          <Header
-            title={title}
-            before={hasCancel && <CancelButton onPress={onClose} />}
-            after={action}
-          />
-          {children}
-        </Page>
+        <WithPortalHost>
+          <Page>
+            <Header
+              title={title}
+              before={hasCancel && <CancelButton onPress={onClose} />}
+              after={action}
+            />
+            {children}
+          </Page>
+        </WithPortalHost>
       </SafeAreaProvider>
     </Modal>
   );

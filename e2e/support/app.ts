@@ -54,6 +54,17 @@ export class App {
     await this.press("Done");
   }
 
+  async pickBackup(text) {
+    const choosing = this.page.waitForEvent("filechooser");
+    await this.press("Restore from file");
+    const file = {
+      name: "backup.json",
+      mimeType: "application/json",
+      buffer: Buffer.from(text),
+    };
+    await (await choosing).setFiles(file);
+  }
+
   /** Stores the set "Friday" without the screens. A number is a song's length. */
   seed(songs, setFields = {}) {
     const drafts = songs.map((song, index) =>

@@ -1,0 +1,50 @@
+import { useState } from "react";
+
+import { Button } from "@/components/ui/button";
+import { FailureNotice } from "@/components/ui/failureNotice";
+import { ProgressLine } from "@/components/ui/progressLine";
+import { Segmented } from "@/components/ui/segmented";
+import { useExport } from "@/hooks/useExport";
+import type { ExportFormat, ExportKind } from "@/lib/export/kinds";
+import { Section } from "./section";
+
+const KINDS = [
+  { value: "songs", label: "Songs" },
+  { value: "sets", label: "Sets" },
+  { value: "history", label: "History" },
+] as const;
+
+const FORMATS = [
+  { value: "csv", label: "CSV" },
+  { value: "txt", label: "Text" },
+] as const;
+
+export function ExportSection() {
+  const [kind, setKind] = useState<ExportKind>("songs");
+  const [format, setFormat] = useState<ExportFormat>("csv");
+  const { run, isBusy, failure } = useExport(kind, format);
+  return (
+    <Section title="Share a list">
+      <Segmented
+        label="What to export"
+        options={KINDS}
+        value={kind}
+        onChange={setKind}
+      />
+      <Segmented
+        label="File format"
+        options={FORMATS}
+        value={format}
+        onChange={setFormat}
+      />
+      <Button
+        label="Export"
+        variant="outline"
+        disabled={isBusy}
+        onPress={() => run()}
+      />
+      {isBusy && <ProgressLine step="Making the file…" />}
+      <FailureNotice failure={failure} isInset={false} />
+    </Section>
+  );
+}

@@ -1,0 +1,49 @@
+import { Button } from "@/components/ui/button";
+import { Card, CardBody } from "@/components/ui/card";
+import { FailureNotice } from "@/components/ui/failureNotice";
+import { Field } from "@/components/ui/field";
+import { ProgressLine } from "@/components/ui/progressLine";
+import { Caption, Text } from "@/components/ui/text";
+import { useFeedback } from "@/hooks/useFeedback";
+import { Section } from "./section";
+import { SettingSwitch } from "./settingSwitch";
+
+export function FeedbackSection() {
+  const { form, optIn, body, send, isSent, url } = useFeedback();
+  return (
+    <Section title="Feedback">
+      <Field
+        label="Message"
+        multiline
+        readOnly={send.isBusy}
+        {...form.field("message")}
+      />
+      <SettingSwitch
+        label="Include diagnostics"
+        hint="Versions and counts. Never titles or notes."
+        {...optIn}
+      />
+      <Caption>
+        {url
+          ? `Exactly this will be sent to ${url}:`
+          : "This build has no feedback address, so nothing can be sent."}
+      </Caption>
+      <Card>
+        <CardBody>
+          <Text variant="mono" testID="feedback-preview">
+            {body}
+          </Text>
+        </CardBody>
+      </Card>
+      <Button
+        label="Send"
+        variant="outline"
+        disabled={!url || send.isBusy}
+        onPress={() => send.run()}
+      />
+      {send.isBusy && <ProgressLine step="Sending…" />}
+      {isSent && <Text role="status">Sent. Thank you.</Text>}
+      <FailureNotice failure={send.failure} isInset={false} />
+    </Section>
+  );
+}

@@ -1,0 +1,31 @@
+import { TabScreen } from "@/components/shell/tabScreen";
+import { Scroll } from "@/components/ui/scroll";
+import { Caption } from "@/components/ui/text";
+import { useSetting } from "@/hooks/useSetting";
+import { APP_INFO } from "@/platform/appInfo";
+import { BackupSection } from "./backupSection";
+import { ExportSection } from "./exportSection";
+import { FeedbackSection } from "./feedbackSection";
+import { Section } from "./section";
+import { SettingSwitch } from "./settingSwitch";
+
+export function SettingsView() {
+  const keepAwake = useSetting("keepAwake");
+  return (
+    <TabScreen title="Settings">
+      <Scroll>
+        <Section title="Stage">
+          <SettingSwitch
+            label="Keep screen awake"
+            hint="For as long as a performance is open."
+            {...keepAwake}
+          />
+        </Section>
+        <BackupSection />
+        <ExportSection />
+        <FeedbackSection />
+        <Caption>Setlist Timer {APP_INFO.appVersion}</Caption>
+      </Scroll>
+    </TabScreen>
+  );
+}

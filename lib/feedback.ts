@@ -1,0 +1,30 @@
+import * as z from "zod";
+
+import { LIMITS } from "@/constants/limits";
+import { clean, typedText } from "./input/typed";
+import { requiredText } from "./records/fields";
+
+export const feedbackForm = z.object({
+  message: typedText.pipe(requiredText(LIMITS.notes, "Write a message first")),
+});
+
+export type RecordCounts = {
+  songs: number;
+  sets: number;
+  performances: number;
+};
+
+/** Versions and counts: never a title or a note. */
+export type Diagnostics = RecordCounts & {
+  appVersion: string;
+  platform: string;
+  osVersion: string;
+};
+
+/** The one text that is both previewed and sent. */
+export function feedbackBody(
+  typed: string,
+  diagnostics: Diagnostics | undefined,
+) {
+  return JSON.stringify({ message: clean(typed), diagnostics }, null, 2);
+}
