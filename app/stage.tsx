@@ -15,7 +15,7 @@ export default function StageRoute() {
     if (isPerforming) return;
     if (endedId === null) return leave();
     router.dismissTo(
-      { pathname: "/history/[id]", params: { id: endedId } },
+      { pathname: "/history/performance", params: { id: endedId } },
       { withAnchor: true },
     );
   }, [isPerforming, endedId]);

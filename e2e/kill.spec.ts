@@ -104,3 +104,28 @@ test("the browser's SQLite guards the trail too", async ({ app }) => {
     }
   });
 });
+
+test("a SIGKILL with half a transaction in the file rolls it back", async ({
+  killable,
+}) => {
+  let app = await killable.launch();
+  await app.seed(Array(60).fill({ notes: "old ".repeat(2000) }));
+  await new Promise((resolve) => {
+    void app.withDatabase((database) =>
+      database.write(async (sql) => {
+        // So small a cache makes SQLite write pages before the commit.
+        await sql.execAsync(
+          "PRAGMA cache_size = 5; UPDATE songs SET notes = upper(notes)",
+        );
+        await new Promise(resolve);
+      }),
+    );
+  });
+  app = await killable.launch();
+  const notes = await app.withDatabase((database) =>
+    database.read((sql) =>
+      sql.getAllAsync("SELECT DISTINCT notes FROM songs", []),
+    ),
+  );
+  expect(notes).toEqual([{ notes: "old ".repeat(2000) }]);
+});

@@ -14,7 +14,7 @@ export type Failure = {
  * the newest `action`, so it saves what the form holds by then.
  */
 export function useAction<Args extends unknown[]>(
-  failureMessage: string,
+  failureMessage: string | ((...args: Args) => string),
   action: (...args: Args) => Promise<unknown>,
 ) {
   const isRunning = useRef(false);
@@ -33,7 +33,11 @@ export function useAction<Args extends unknown[]>(
 
   const refusal = failed?.error instanceof Refusal ? failed.error : null;
   const failure: Failure | undefined = failed && {
-    message: refusal?.message ?? failureMessage,
+    message:
+      refusal?.message ??
+      (typeof failureMessage === "string"
+        ? failureMessage
+        : failureMessage(...failed.args)),
     detail: refusal ? refusal.detail : messageOf(failed.error),
     retry: refusal ? undefined : () => void run(...failed.args),
   };

@@ -24,40 +24,41 @@ export function useSetEditor(
   const entries = useEntryRows(saved?.entries ?? []);
   const isEdited = form.isEdited || entries.isEdited;
 
-  /** Resolves to false if a field is invalid. */
-  async function store(): Promise<boolean> {
+  /** `startPressed` is when Start was tapped; Retry keeps that time. */
+  async function submit(startPressed: ClockReading | null) {
     const fields = form.submit();
-    if (!fields) return false;
+    if (!fields) return;
     const bad = entries.rows.find((row) => row.error);
     if (bad) {
       const number = entries.rows.indexOf(bad) + 1;
       throw new Refusal(`Check entry ${number}, ${bad.title}.`, bad.error);
     }
     // An unchanged set keeps its updatedAt, which decides a later merge.
-    if (!isEdited) return true;
-    const draft = { id, ...fields, entries: entries.rows.map(toEntryDraft) };
-    await database.write((sql) => saveSetlist(sql, draft, clock.read().wallMs));
-    return true;
+    if (isEdited) {
+      const draft = { id, ...fields, entries: entries.rows.map(toEntryDraft) };
+      await database.write((sql) =>
+        saveSetlist(sql, draft, clock.read().wallMs),
+      );
+    }
+    if (!startPressed) return onSaved();
+    await stage.start(id, startPressed);
+    onStarted();
   }
 
-  const save = useAction("The set could not be saved.", async () => {
-    if (await store()) onSaved();
-  });
-  const start = useAction(
-    "The performance could not be started.",
-    async (pressed: ClockReading) => {
-      if (!(await store())) return;
-      await stage.start(id, pressed);
-      onStarted();
-    },
+  const { run, failure } = useAction(
+    (startPressed) =>
+      startPressed
+        ? "The performance could not be started."
+        : "The set could not be saved.",
+    submit,
   );
 
   return {
     form,
     entries,
     isEdited,
-    failure: save.failure ?? start.failure,
-    save: () => save.run(),
-    start: () => start.run(clock.read()),
+    failure,
+    save: () => run(null),
+    start: () => run(clock.read()),
   };
 }

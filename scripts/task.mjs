@@ -1,4 +1,5 @@
 // The commands behind package.json's scripts. Each installs what it needs.
+import { buildWeb } from "./buildWeb.mjs";
 import { run } from "./run.mjs";
 import {
   installBrowser,
@@ -8,8 +9,6 @@ import {
 
 const [name = "", ...rest] = process.argv.slice(2);
 const args = rest.map((arg) => JSON.stringify(arg)).join(" ");
-
-const buildWeb = (env = {}) => run("expo export -p web --output-dir dist", env);
 
 /** @type {Record<string, () => void>} */
 const tasks = {
@@ -29,8 +28,8 @@ const tasks = {
     run(
       `expo export -p android -p ios --output-dir build/phones ${isArmLinux ? "--no-bytecode" : ""}`,
     );
-    buildWeb({ FEEDBACK_URL: "" });
-    run("expo export -p web --output-dir build/with-feedback", {
+    buildWeb("dist", { FEEDBACK_URL: "" });
+    buildWeb("build/with-feedback", {
       FEEDBACK_URL: "/feedback",
     });
     run("playwright test");

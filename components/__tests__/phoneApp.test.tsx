@@ -59,7 +59,7 @@ async function press(...names) {
 
 async function startFriday() {
   await saveFriday(device.database, [240, 60]);
-  await launch("/set/Friday");
+  await launch("/set?id=Friday");
   await press("Start performance");
   await pass(1000);
 }
@@ -175,7 +175,7 @@ test("with Keep screen awake off, no lock is taken", async () => {
 
 test("a screen reader moves a set's entry", async () => {
   await saveFriday(device.database, [240, 60]);
-  await launch("/set/Friday");
+  await launch("/set?id=Friday");
   const handle = button("Move Song 1");
   const { name } = handle.props.accessibilityActions.find(
     ({ label }) => label === "Move down",

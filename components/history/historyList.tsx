@@ -42,7 +42,9 @@ function HistoryRow({ summary }: { summary: PerformanceSummary }) {
     <Card>
       <CardButton
         testID="history-row"
-        onPress={() => router.navigate({ pathname: "/history/[id]", params })}
+        onPress={() =>
+          router.navigate({ pathname: "/history/performance", params })
+        }
       >
         <Text variant="strong" numberOfLines={2}>
           {summary.setName}

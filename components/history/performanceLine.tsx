@@ -14,7 +14,7 @@ export function PerformanceLine({ summary }: { summary: PerformanceSummary }) {
       >
         {status}
       </Text>
-      {skippedCount > 0 && ` · ${skippedCount} skipped`}
+      {skippedCount > 0 && ` · ${skippedCount}\u00a0skipped`}
     </Caption>
   );
 }

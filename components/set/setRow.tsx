@@ -24,7 +24,7 @@ export function SetRow({ set }: { set: SetSummary }) {
         <Column fills>
           <CardButton
             onPress={() =>
-              router.navigate({ pathname: "/set/[id]", params: { id } })
+              router.navigate({ pathname: "/set", params: { id } })
             }
           >
             <Text variant="strong" numberOfLines={2}>
@@ -34,7 +34,7 @@ export function SetRow({ set }: { set: SetSummary }) {
             <Caption>
               {countOf(set.entryCount, "entry", "entries")} ·{" "}
               <Text
-                variant="mono"
+                variant="smallMono"
                 tone={toneOfDifference(plannedSec - (targetSec ?? plannedSec))}
               >
                 {formatDuration(plannedSec)}
@@ -42,7 +42,7 @@ export function SetRow({ set }: { set: SetSummary }) {
               {targetSec !== null && (
                 <>
                   {" of "}
-                  <Text variant="mono">{formatDuration(targetSec)}</Text>
+                  <Text variant="smallMono">{formatDuration(targetSec)}</Text>
                 </>
               )}
             </Caption>

@@ -24,7 +24,7 @@ export function ExportSection() {
   const [format, setFormat] = useState<ExportFormat>("csv");
   const { run, isBusy, failure } = useExport(kind, format);
   return (
-    <Section title="Share a list">
+    <Section title="Export">
       <Segmented
         label="What to export"
         options={KINDS}

@@ -56,7 +56,8 @@ export function RestoreSheet({
           onPress={() => setIsAsking(true)}
         />
         <Caption>
-          Leaves only what is in the backup. It would remove {removed}.
+          Leaves only what is in the backup, even where your copy is newer. It
+          would remove {removed}.
         </Caption>
       </>
     );

@@ -37,6 +37,7 @@ export function TabNavigator() {
         screenOptions={{
           headerShown: false,
           popToTopOnBlur: true,
+          tabBarHideOnKeyboard: process.env.EXPO_OS === "android",
           tabBarActiveTintColor: colors.link,
           tabBarInactiveTintColor: colors.onMuted,
           tabBarLabelPosition: "below-icon",

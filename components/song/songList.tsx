@@ -50,6 +50,8 @@ export function SongList() {
       <FailureNotice failure={remove.failure} />
       <QueryList
         query={songs}
+        // By place, so that a search redraws rows and does not rebuild their gestures.
+        keyExtractor={(_, index) => String(index)}
         renderItem={({ item }) => (
           <SongRow song={item} onAskDelete={setToDelete} />
         )}

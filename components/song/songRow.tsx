@@ -45,7 +45,7 @@ export function SongRow({ song, onAskDelete }: Props) {
           onPress={() => {
             if (hasSwiped.current) return;
             router.navigate({
-              pathname: "/song/[id]",
+              pathname: "/song",
               params: { id: song.id },
             });
           }}

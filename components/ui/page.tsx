@@ -3,6 +3,7 @@ import {
   KeyboardAvoidingView,
   Platform,
   StyleSheet,
+  useWindowDimensions,
   View,
   type ViewProps,
 } from "react-native";
@@ -18,7 +19,8 @@ type Props = Pick<ViewProps, "aria-hidden" | "testID"> & {
 
 /** The whole screen, with a centred column clear of its edges and keyboard. */
 export function Page({ children, edges, ...props }: Props) {
-  const { background } = useColors();
+  const { background, border } = useColors();
+  const isFramed = useWindowDimensions().width > COLUMN_WIDTH;
   return (
     <KeyboardAvoidingView
       // Android draws edge to edge, so the keyboard no longer resizes the app.
@@ -27,7 +29,15 @@ export function Page({ children, edges, ...props }: Props) {
       {...props}
     >
       <SafeAreaView edges={edges} style={styles.fill}>
-        <View style={styles.column}>{children}</View>
+        <View
+          style={[
+            styles.column,
+            isFramed && styles.frame,
+            { borderColor: border },
+          ]}
+        >
+          {children}
+        </View>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -35,6 +45,7 @@ export function Page({ children, edges, ...props }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  frame: { borderLeftWidth: 1, borderRightWidth: 1 },
   column: {
     flex: 1,
     width: "100%",

@@ -12,6 +12,7 @@ const variants = StyleSheet.create({
   small: { fontFamily: FONTS.regular, fontSize: 14 },
   figure: { fontFamily: FONTS.mono, fontSize: 20 },
   mono: { fontFamily: FONTS.mono, fontSize: 15 },
+  smallMono: { fontFamily: FONTS.mono, fontSize: 13 },
 });
 
 type Props = TextProps & { variant?: keyof typeof variants; tone?: ColorName };

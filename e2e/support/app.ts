@@ -48,8 +48,9 @@ export class App {
     await this.press("Add song");
     for (const title of titles) {
       await this.fill({ Search: title });
-      const name = this.page.getByText(title, { exact: true });
-      await this.id("pick-row").filter({ has: name }).first().click();
+      await this.id("pick-row")
+        .filter({ hasText: new RegExp(`^${title}`) })
+        .click();
     }
     await this.press("Done");
   }

@@ -46,7 +46,9 @@ export function createProfile() {
       const address = /DevTools listening on (\S+)/.exec(line)?.[1];
       if (!address) continue;
       child.stderr.resume();
-      const [context] = (await chromium.connectOverCDP(address)).contexts();
+      const [context] = (
+        await chromium.connectOverCDP(address, { isLocal: true })
+      ).contexts();
       if (!context) break;
       const page = await context.newPage();
       await page.setViewportSize({ width: 390, height: 844 });

@@ -15,5 +15,5 @@ export async function listen(handler: RequestListener) {
   };
 }
 
-export const webBuild = (folder = "dist") =>
-  sirv(folder, { single: true, etag: true });
+/** A plain static server: it has no fallback for unknown paths. */
+export const webBuild = (folder = "dist") => sirv(folder, { etag: true });

@@ -5,9 +5,11 @@ import { WithRecord } from "@/components/shell/withRecord";
 import { useSetPlan } from "@/hooks/useSets";
 
 export default function SetRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id = "" } = useLocalSearchParams<{ id?: string }>();
+  const query = useSetPlan(id);
+  if (!id) return <SetEditor saved={null} />;
   return (
-    <WithRecord query={useSetPlan(id)} otherwise="/sets">
+    <WithRecord query={query} otherwise="/sets">
       {(set) => <SetEditor key={set.id} saved={set} />}
     </WithRecord>
   );

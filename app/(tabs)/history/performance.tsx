@@ -5,7 +5,7 @@ import { WithRecord } from "@/components/shell/withRecord";
 import { usePerformanceDetail } from "@/hooks/useHistory";
 
 export default function PerformanceRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id = "" } = useLocalSearchParams<{ id?: string }>();
   return (
     <WithRecord query={usePerformanceDetail(id)} otherwise="/history">
       {(detail) => <PerformanceView key={detail.id} detail={detail} />}

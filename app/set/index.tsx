@@ -1,5 +1,0 @@
-import { SetEditor } from "@/components/set/setEditor";
-
-export default function NewSetRoute() {
-  return <SetEditor saved={null} />;
-}
