@@ -26,10 +26,12 @@ export async function prepareDatabase(
     );
   }
 
+  // Without fullfsync, iOS leaves a commit in the drive's own cache.
   // The large cache keeps a big restore's time in step with its size.
   await connection.execAsync(`
     PRAGMA journal_mode = ${journalMode};
     PRAGMA synchronous = FULL;
+    PRAGMA fullfsync = ON;
     PRAGMA foreign_keys = ON;
     PRAGMA temp_store = MEMORY;
     PRAGMA cache_size = -65536;

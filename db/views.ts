@@ -21,11 +21,15 @@ SELECT entry.*,
   newest.reason AS correctionReason,
   newest.at AS correctedAt
 FROM perfEntries AS entry
-LEFT JOIN corrections AS newest ON newest.id = (
-  SELECT id FROM corrections
-  WHERE performanceId = entry.performanceId AND perfEntryId = entry.id
-  ORDER BY julianday(at) DESC, id DESC LIMIT 1
-);
+LEFT JOIN corrections AS newest
+  ON newest.performanceId = entry.performanceId
+  AND newest.perfEntryId = entry.id
+  AND newest.id = (
+    SELECT id FROM corrections
+    WHERE performanceId = newest.performanceId
+      AND perfEntryId = newest.perfEntryId
+    ORDER BY julianday(at) DESC, id DESC LIMIT 1
+  );
 
 CREATE TEMP VIEW IF NOT EXISTS performanceSummaries AS
 SELECT id, setName, startedAt, status,
