@@ -148,6 +148,23 @@ export class Generator {
     });
   }
 
+  /** On its first entry at `nowMs`, with a trail padded by pauses. */
+  runningGig(
+    entryCount: number,
+    eventCount: number,
+    nowMs = this.nowMs,
+  ): Trail {
+    const set = this.set(
+      Array.from({ length: entryCount }, () => this.song()),
+      entryCount,
+    );
+    set.entries.forEach((entry) => (entry.title += ` ${entry.position}`));
+    return this.perform(set, nowMs - eventCount, ({ seq, phase }) => {
+      if (phase === "paused") return ["resume", 1];
+      return seq < eventCount ? ["pause", 1] : null;
+    });
+  }
+
   /** Whatever the size, gigs cover the same three years. */
   payload(
     size: Size,
