@@ -6,7 +6,7 @@ import { prepareDatabase } from "@/db/prepare";
  * Real SQLite behind expo-sqlite's interface. `intercept` wraps each statement,
  * so that a test can make the disk fail before or after it.
  */
-export function connect(raw) {
+function connect(raw) {
   const call = async (source, work) => {
     try {
       return await connection.intercept(source, work);
