@@ -17,7 +17,12 @@ module.exports = {
     testMatch: ["**/__tests__/*.test.ts?(x)"],
     testEnvironment: "<rootDir>/test/environment.js",
     setupFiles: ["<rootDir>/test/fakeDevice.ts"],
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/$1",
+      // As Metro resolves it. In the prebuilt copy, Babel cannot find the worklets.
+      "/ReanimatedSwipeable$":
+        "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable/ReanimatedSwipeable.tsx",
+    },
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join("|")})`],
   })),

@@ -23,16 +23,20 @@ test("acceptance check 6: killed mid-performance", async ({ killable }) => {
   await expect(app.id("history-row")).toContainText("completed");
 });
 
-test("Abort at the prompt asks, then leads to the summary", async ({ app }) => {
-  await app.perform([240, 240]);
-  await app.open("/settings");
-  await app.press("Abort");
-  await app.answer("Abort");
-  await expect(app.id("performance-entry")).toContainText([
-    "not reached",
-    "not reached",
-  ]);
-});
+for (const path of ["/settings", "/stage"]) {
+  test(`Abort at the prompt on ${path} asks, then leads to the summary`, async ({
+    app,
+  }) => {
+    await app.perform([240, 240]);
+    await app.open(path);
+    await app.press("Abort");
+    await app.answer("Abort");
+    await expect(app.id("performance-entry")).toContainText([
+      "not reached",
+      "not reached",
+    ]);
+  });
+}
 
 const ROUNDS = process.env.SOAK ? 40 : 1;
 const TAPS = [

@@ -15,7 +15,7 @@ export type RecordCounts = {
 };
 
 /** Versions and counts: never a title or a note. */
-export type Diagnostics = RecordCounts & {
+type Diagnostics = RecordCounts & {
   appVersion: string;
   platform: string;
   osVersion: string;

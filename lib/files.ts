@@ -6,7 +6,7 @@ const MIME_TYPES = {
   json: "application/json",
 };
 
-export type Extension = keyof typeof MIME_TYPES;
+type Extension = keyof typeof MIME_TYPES;
 
 export type TextFile = { name: string; mimeType: string; text: string };
 

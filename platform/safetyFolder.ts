@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 
-export type StoredFile = { name: string; savedAtMs: number };
+type StoredFile = { name: string; savedAtMs: number };
 
 /** plugins/withoutICloudBackup.js keeps this folder out of iCloud by its name. */
 const folder = () => new Directory(Paths.document, "safety-backups");

@@ -34,7 +34,8 @@ export function KeyField(field: FieldBinding) {
           <Picker
             accessibilityLabel={LIST_LABEL}
             selectedValue={KEYS.includes(field.value) ? field.value : ""}
-            onValueChange={field.onChangeText}
+            // The blank item stands for free text, and must not erase it.
+            onValueChange={(key) => key && field.onChangeText(key)}
             dropdownIconColor={colors.foreground}
             style={[
               styles.picker,

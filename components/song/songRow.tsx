@@ -25,6 +25,7 @@ export function SongRow({ song, onAskDelete }: Props) {
       ref={swipeable}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => (hasSwiped.current = true)}
+      onSwipeableClose={() => (hasSwiped.current = false)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
         onAskDelete(song);

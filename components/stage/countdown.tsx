@@ -7,7 +7,7 @@ import {
   RADII,
 } from "@/constants/theme";
 import { useLive } from "@/hooks/useStage";
-import { formatCountdown, formatDuration } from "@/lib/format";
+import { formatCountdown, formatMinutes } from "@/lib/format";
 import { fitDigits } from "@/lib/stage/fitText";
 import { PROGRESS_HEIGHT, type StageLayout } from "@/lib/stage/layout";
 import { isClosing, statusWord } from "@/lib/timer/readout";
@@ -49,7 +49,7 @@ type DigitsProps = { width: number; height: number; color: string };
 function Digits({ width, height, color }: DigitsProps) {
   const text = useLive(({ timer, readout }) =>
     timer.phase === "done"
-      ? formatDuration(readout.elapsedSec)
+      ? formatMinutes(readout.elapsedSec)
       : formatCountdown(readout.countdownSec),
   );
   return (

@@ -41,7 +41,7 @@ export const setForm = z
     return z.NEVER;
   });
 
-export type SetFormValues = z.input<typeof setForm>;
+type SetFormValues = z.input<typeof setForm>;
 
 export function setFormValues(saved: Setlist | null): SetFormValues {
   const eventAt = saved?.eventAt;

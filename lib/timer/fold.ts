@@ -62,7 +62,7 @@ export function hasEnded(phase: Phase): phase is "completed" | "aborted" {
   return phase === "completed" || phase === "aborted";
 }
 
-export function unstarted(plan: Plan): TimerState {
+function unstarted(plan: Plan): TimerState {
   return {
     phase: "unstarted",
     seq: 0,
