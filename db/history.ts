@@ -27,13 +27,11 @@ export function listPerformances(sql: Sql, limit: number, period?: Period) {
 /** Null when the period holds no performance. */
 export function getPeriodTotals(sql: Sql, { since, until }: Period) {
   return sql.getFirstAsync<PeriodTotals>(
-    `WITH gigs AS MATERIALIZED
-       (SELECT * FROM performanceSummaries WHERE ${IN_PERIOD})
-     SELECT count(*) AS count, sum(status = 'aborted') AS abortedCount,
+    `SELECT count(*) AS count, sum(status = 'aborted') AS abortedCount,
        sum(plannedSec) AS plannedSec, sum(actualSec) AS actualSec,
        sum(skippedCount) AS skippedCount,
        max(max(plannedSec, actualSec)) AS longestSec
-     FROM gigs HAVING count(*) > 0`,
+     FROM performanceSummaries WHERE ${IN_PERIOD} HAVING count(*) > 0`,
     [since, until],
   );
 }

@@ -114,6 +114,13 @@ CREATE TABLE corrections (
 CREATE INDEX correctionsByEntry
   ON corrections (performanceId, perfEntryId, julianday(at), id);
 
+CREATE TABLE performanceTotals (
+  performanceId TEXT PRIMARY KEY REFERENCES performances ON DELETE CASCADE,
+  plannedSec INTEGER NOT NULL,
+  actualSec INTEGER NOT NULL,
+  skippedCount INTEGER NOT NULL
+) STRICT, WITHOUT ROWID;
+
 CREATE TABLE checkpoint (
   performanceId TEXT PRIMARY KEY REFERENCES performances ON DELETE CASCADE,
   timeMs REAL NOT NULL,

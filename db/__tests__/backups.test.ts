@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { createBackup, inspectBackup, restoreBackup } from "@/db/backups";
-import { addCorrection } from "@/db/history";
+import { addCorrection, listPerformances } from "@/db/history";
 import { getPayload, putPayload } from "@/db/payload";
 import { saveSetlist } from "@/db/setlists";
 import { saveSetting } from "@/db/settings";
@@ -142,6 +142,28 @@ test("the preview counts new, matching, conflicting and local-only records", asy
   expect(ours.rows("SELECT reason FROM corrections WHERE id = 'c'")).toEqual([
     ["Why"],
   ]);
+});
+
+test("a correction that arrives by Merge counts in History", async () => {
+  const [ours, theirs] = [
+    await phoneWith(generated(1)),
+    await phoneWith(generated(1)),
+  ];
+  const summaries = (phone) =>
+    phone.database.read((sql) => listPerformances(sql, 9));
+  const before = await summaries(ours);
+  const correction = {
+    id: "c",
+    perfEntryId: generated(1).perfEntries[0].id,
+    newSec: 9000,
+    reason: "Why",
+  };
+  await theirs.database.write((sql) => addCorrection(sql, correction, NOW));
+  await restore(ours, await backUp(theirs), "merge");
+  expect(await summaries(ours)).toEqual(await summaries(theirs));
+  expect((await summaries(ours))[0].actualSec).toBeGreaterThan(
+    before[0].actualSec + 8000,
+  );
 });
 
 test("records restore in any order, and the settings stay", async () => {
