@@ -34,7 +34,7 @@ export async function prepareDatabase(
     PRAGMA fullfsync = ON;
     PRAGMA foreign_keys = ON;
     PRAGMA temp_store = MEMORY;
-    PRAGMA cache_size = -65536;
+    PRAGMA cache_size = -131072;
   `);
   const database = createDatabase(connection);
   if (version < SCHEMA_VERSION) {

@@ -15,5 +15,11 @@ export async function listen(handler: RequestListener) {
   };
 }
 
-/** A plain static server: it has no fallback for unknown paths. */
-export const webBuild = (folder = "dist") => sirv(folder, { etag: true });
+/**
+ * A plain static server, with no fallback for unknown paths. It allows no
+ * caching: a profile that happened on V8's code cache would launch faster.
+ */
+export const webBuild = (folder = "dist") =>
+  sirv(folder, {
+    setHeaders: (response) => response.setHeader("Cache-Control", "no-store"),
+  });
