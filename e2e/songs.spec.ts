@@ -1,3 +1,5 @@
+import { putPayload } from "@/db/payload";
+import { Generator } from "@/test/generate";
 import { expect, test } from "./support/fixtures";
 
 test("acceptance check 1: a fresh install has no songs, and no other data", async ({
@@ -118,13 +120,25 @@ test("a failed save keeps the form, and Retry saves what it holds", async ({
   await expect(app.id("song-row")).toHaveText("Second4:00");
 });
 
-test("a long library is read as it is scrolled", async ({ app, page }) => {
-  await app.seed(Array(130).fill(60));
+test("a long library is read as it is scrolled, on a browser that is never idle", async ({
+  app,
+  page,
+}) => {
+  const tracks = Array.from({ length: 330 }, (_, index) => ({
+    title: `Song ${index + 1}`,
+  }));
+  const size = { songs: tracks.length, sets: 0, performances: 0 };
+  await app.withDatabase((database) =>
+    database.write((sql) =>
+      putPayload(sql, new Generator(1, 0).payload(size, { tracks })),
+    ),
+  );
+  await page.addInitScript("window.requestIdleCallback = () => 1");
   await app.open();
   await app.id("song-row").first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 1500);
-    expect(await app.text("Song 130").count()).toBe(1);
+    expect(await app.text("Song 330").count()).toBe(1);
   }).toPass({ intervals: [100] });
-  expect(await app.id("song-row").count()).toBeLessThan(130);
+  await expect.poll(() => app.id("song-row").count()).toBeLessThan(150);
 });

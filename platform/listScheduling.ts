@@ -1,0 +1,2 @@
+/** A phone's lists draw their next rows without help. */
+export function keepListsDrawing(): void {}
