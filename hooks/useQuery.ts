@@ -15,9 +15,12 @@ export type Query<T> = {
 
 type Read<Args extends SqlValue[], T> = (sql: Sql, ...args: Args) => Promise<T>;
 
-/** While enabled, reads now and after each write. `read` must be a constant. */
+/**
+ * Reads whenever it comes into sight, and after each write even out of sight,
+ * so that a screen never comes back showing old rows. `read` must be a constant.
+ */
 export function useQueryWhile<Args extends SqlValue[], T>(
-  isEnabled: boolean,
+  isInSight: boolean,
   read: Read<Args, T>,
   ...args: Args
 ): Query<T> {
@@ -27,7 +30,6 @@ export function useQueryWhile<Args extends SqlValue[], T>(
   const argsJson = JSON.stringify(args);
 
   useEffect(() => {
-    if (!isEnabled) return;
     let isCurrent = true;
     async function load() {
       const next = await database
@@ -38,18 +40,18 @@ export function useQueryWhile<Args extends SqlValue[], T>(
         );
       if (isCurrent) setAnswer((last) => ({ data: last.data, ...next }));
     }
-    void load();
+    if (isInSight) void load();
     const stopListening = database.onChange(load);
     // "The last 7 days" may have moved on while the app was away.
     const stopWatching = clock.onAppActiveChange(
-      (isActive) => isActive && load(),
+      (isActive) => isActive && isInSight && load(),
     );
     return () => {
       isCurrent = false;
       stopListening();
       stopWatching();
     };
-  }, [database, isEnabled, read, argsJson, attempt]);
+  }, [database, isInSight, read, argsJson, attempt]);
 
   return {
     data: answer.data,
@@ -58,7 +60,7 @@ export function useQueryWhile<Args extends SqlValue[], T>(
   };
 }
 
-/** A screen's query. It rests while the screen is out of sight. */
+/** A screen's query. */
 export function useQuery<Args extends SqlValue[], T>(
   read: Read<Args, T>,
   ...args: Args

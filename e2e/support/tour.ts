@@ -44,7 +44,7 @@ export async function tour(app, visit) {
   await at("settings", app.id("safety-backup"));
 
   await app.tab("Songs");
-  await at("songs", app.id("song-row"));
+  await at("songs", app.id("song-row").nth(5));
   await app.id("song-row").first().click();
   await at("song-editor", app.field("Title"));
   await app.press("Delete");
