@@ -19,7 +19,7 @@ type Read<Args extends SqlValue[], T> = (sql: Sql, ...args: Args) => Promise<T>;
  * Reads whenever it comes into sight, and after each write even out of sight,
  * so that a screen never comes back showing old rows. `read` must be a constant.
  */
-export function useQueryWhile<Args extends SqlValue[], T>(
+export function useQueryInSight<Args extends SqlValue[], T>(
   isInSight: boolean,
   read: Read<Args, T>,
   ...args: Args
@@ -65,7 +65,7 @@ export function useQuery<Args extends SqlValue[], T>(
   read: Read<Args, T>,
   ...args: Args
 ): Query<T> {
-  return useQueryWhile(useIsFocused(), read, ...args);
+  return useQueryInSight(useIsFocused(), read, ...args);
 }
 
 export type PagedQuery<Row> = Query<Row[]> & { loadMore(): void };
