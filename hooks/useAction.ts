@@ -42,5 +42,5 @@ export function useAction<Args extends unknown[]>(
     retry: refusal ? undefined : () => void run(...failed.args),
   };
 
-  return { run, isBusy, failure };
+  return { run, isBusy, failure, dismiss: () => setFailed(undefined) };
 }

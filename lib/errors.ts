@@ -8,6 +8,16 @@ export class Refusal extends Error {
   }
 }
 
+/** A write failed, and the storage could not say whether it kept it. */
+export class UnknownOutcome extends Refusal {
+  constructor(detail: string) {
+    super(
+      "The storage failed, and the app cannot tell whether this was saved. Free some space or restart the app, then look before you repeat it.",
+      detail,
+    );
+  }
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
