@@ -13,6 +13,7 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
+    locale: "en-GB",
     timezoneId: "Europe/London",
     launchOptions: { executablePath: findBrowser() },
   },

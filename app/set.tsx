@@ -2,15 +2,15 @@ import { useLocalSearchParams } from "expo-router";
 
 import { SetEditor } from "@/components/set/setEditor";
 import { WithRecord } from "@/components/shell/withRecord";
-import { useSetPlan } from "@/hooks/useSets";
+import { useSetToEdit } from "@/hooks/useSets";
 
 export default function SetRoute() {
   const { id = "" } = useLocalSearchParams<{ id?: string }>();
-  const query = useSetPlan(id);
-  if (!id) return <SetEditor saved={null} />;
+  const query = useSetToEdit(id);
+  if (!id) return <SetEditor opened={null} />;
   return (
     <WithRecord query={query} otherwise="/sets">
-      {(set) => <SetEditor key={set.id} saved={set} />}
+      {(opened) => <SetEditor key={opened.id} opened={opened} />}
     </WithRecord>
   );
 }

@@ -57,13 +57,13 @@ export function createDatabase(connection: Connection) {
     /** No write runs during the job, so its queries see one snapshot. */
     read: enqueue,
 
-    write: <T>(job: Job<T>): Promise<T> =>
+    write: <T>(job: Job<T>, { isQuiet = false } = {}): Promise<T> =>
       commit(async (sql) => {
         await sql.execAsync("BEGIN IMMEDIATE");
         const result = await job(sql);
         await sql.execAsync("COMMIT");
         return result;
-      }, false),
+      }, isQuiet),
 
     /**
      * A whole transaction in one call, for the stage. It commits while this

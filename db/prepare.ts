@@ -1,13 +1,7 @@
 import { Refusal } from "@/lib/errors";
 import { createDatabase, type Connection, type Database } from "./database";
-import { GUARDS_V1 } from "./guards";
-import { TABLES_V1 } from "./schema";
+import { migrate, SCHEMA_VERSION } from "./migrate";
 import { VIEWS } from "./views";
-
-/** Append only: step n takes a database from version n to n + 1. */
-const MIGRATIONS = [TABLES_V1 + GUARDS_V1];
-
-export const SCHEMA_VERSION = MIGRATIONS.length;
 
 /** Sets up a freshly opened connection, and brings its schema up to date. */
 export async function prepareDatabase(
@@ -37,14 +31,7 @@ export async function prepareDatabase(
     PRAGMA cache_size = -131072;
   `);
   const database = createDatabase(connection);
-  if (version < SCHEMA_VERSION) {
-    await database.write((sql) =>
-      sql.execAsync(`
-        ${MIGRATIONS.slice(version).join("\n")}
-        PRAGMA user_version = ${SCHEMA_VERSION};
-      `),
-    );
-  }
+  if (version < SCHEMA_VERSION) await migrate(database, version);
   await connection.execAsync(VIEWS);
   return database;
 }

@@ -36,3 +36,21 @@ export async function deleteRowsOf(
     [JSON.stringify(parents.map(({ id }) => id))],
   );
 }
+
+/** Sets, in the row with each id, the other columns that are given. */
+export async function updateRows(
+  sql: Sql,
+  table: string,
+  rows: readonly (Record<string, SqlValue> & { id: string })[],
+) {
+  const update = Object.keys(rows[0] ?? {})
+    .filter((column) => column !== "id")
+    .map((column) => `${column} = value ->> '${column}'`);
+  for (const batch of batches(rows)) {
+    await sql.runAsync(
+      `UPDATE ${table} SET ${update.join()} FROM json_each(?)
+       WHERE ${table}.id = value ->> 'id'`,
+      [JSON.stringify(batch)],
+    );
+  }
+}

@@ -1,25 +1,23 @@
+import { isSameValue } from "@/lib/collections";
 import { duplicateOf } from "@/lib/records/duplicate";
 import { stampsForSave } from "@/lib/records/revision";
-import type {
-  PlannedEntry,
-  SetEntry,
-  Setlist,
-  SetlistDraft,
-  SetPlan,
-  SetSummary,
+import {
+  toEntryDraft,
+  type PlannedEntry,
+  type SetEntry,
+  type Setlist,
+  type SetlistDraft,
+  type SetPlan,
+  type SetSummary,
 } from "@/lib/records/setlist";
 import { sortKey } from "@/lib/search";
 import type { Sql } from "./database";
-import { deleteRowsOf, insertRows } from "./rows";
+import { deleteRowsOf, insertRows, updateRows } from "./rows";
 
 const SELECT_SETLISTS = `
   SELECT id, name, eventName, eventAt, venueName, venueNotes, targetSec,
     createdAt, updatedAt
   FROM setlists`;
-
-function getSetlist(sql: Sql, id: string) {
-  return sql.getFirstAsync<Setlist>(`${SELECT_SETLISTS} WHERE id = ?`, [id]);
-}
 
 export function getAllSetlists(sql: Sql) {
   return sql.getAllAsync<Setlist>(
@@ -32,7 +30,10 @@ export async function getSetPlan(
   sql: Sql,
   id: string,
 ): Promise<SetPlan | null> {
-  const set = await getSetlist(sql, id);
+  const set = await sql.getFirstAsync<Setlist>(
+    `${SELECT_SETLISTS} WHERE id = ?`,
+    [id],
+  );
   if (!set) return null;
   const entries = await sql.getAllAsync<PlannedEntry>(
     "SELECT * FROM plannedEntries WHERE setId = ? ORDER BY position",
@@ -64,15 +65,30 @@ export async function putSetlists(
   await insertRows(sql, "entries", entries);
 }
 
+/** For a migration, after the rule of sorting has changed. */
+export async function reindexSetlists(sql: Sql) {
+  const sets = await sql.getAllAsync<Setlist>("SELECT * FROM setlists", []);
+  await updateRows(
+    sql,
+    "setlists",
+    sets.map(({ id, name }) => ({ id, sortKey: sortKey(name) })),
+  );
+}
+
+/** An unchanged set keeps its updatedAt, which decides a later merge. */
 export async function saveSetlist(
   sql: Sql,
   { entries, ...set }: SetlistDraft,
   nowMs: number,
 ) {
-  const stamps = stampsForSave(await getSetlist(sql, set.id), nowMs);
+  const saved = await getSetPlan(sql, set.id);
+  const isUnchanged =
+    isSameValue(saved, { ...saved, ...set }) &&
+    isSameValue(saved?.entries.map(toEntryDraft), entries);
+  if (isUnchanged) return;
   await putSetlists(
     sql,
-    [{ ...set, ...stamps }],
+    [{ ...set, ...stampsForSave(saved, nowMs) }],
     entries.map((entry, position) => ({ ...entry, setId: set.id, position })),
   );
 }

@@ -1,13 +1,17 @@
+import { isSameValue } from "@/lib/collections";
 import { instantAfter, stampsForSave } from "@/lib/records/revision";
 import type { Song, SongDraft, SongSummary } from "@/lib/records/song";
-import { fold, searchWords, sortKey, tagKey } from "@/lib/search";
+import { searchForm, searchWords, sortKey, tagKey } from "@/lib/search";
 import type { Sql } from "./database";
-import { deleteRowsOf, insertRows } from "./rows";
+import { deleteRowsOf, insertRows, updateRows } from "./rows";
 
 const SELECT_SONGS = `
   SELECT id, title, artist, key, bpm, targetSec, tags, notes, cue,
     createdAt, updatedAt
   FROM songs`;
+
+const SELECT_SUMMARIES =
+  "SELECT id, title, artist, key, bpm, targetSec FROM songs";
 
 type SongRow = Omit<Song, "tags"> & { tags: string };
 
@@ -41,10 +45,16 @@ export function listSongs(
     conditions.push("id IN (SELECT songId FROM songTags WHERE tagKey = ?)");
   }
   return sql.getAllAsync<SongSummary>(
-    `SELECT id, title, artist, key, bpm, targetSec FROM songs
-     WHERE ${conditions.join(" AND ") || "TRUE"}
+    `${SELECT_SUMMARIES} WHERE ${conditions.join(" AND ") || "TRUE"}
      ORDER BY sortKey, searchText LIMIT ?`,
     [...words, ...(tag === null ? [] : [tagKey(tag)]), limit],
+  );
+}
+
+export function getSongSummaries(sql: Sql, ids: string[]) {
+  return sql.getAllAsync<SongSummary>(
+    `${SELECT_SUMMARIES} WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
   );
 }
 
@@ -62,13 +72,27 @@ export async function listTags(sql: Sql): Promise<string[]> {
     .sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
 }
 
+const indexOf = ({ title, artist, tags }: Song) => ({
+  sortKey: sortKey(title),
+  searchText: searchForm([title, artist, ...tags].join("\n")),
+});
+
+/** For a migration, after the rules of search or sorting have changed. */
+export async function reindexSongs(sql: Sql) {
+  const rows = await sql.getAllAsync<SongRow>("SELECT * FROM songs", []);
+  await updateRows(
+    sql,
+    "songs",
+    rows.map((row) => ({ id: row.id, ...indexOf(toSong(row)) })),
+  );
+}
+
 /** Adds or overwrites songs as they are, with what search derives from them. */
 export async function putSongs(sql: Sql, songs: Song[]) {
   const rows = songs.map((song) => ({
     ...song,
     tags: JSON.stringify(song.tags),
-    sortKey: sortKey(song.title),
-    searchText: fold([song.title, song.artist, ...song.tags].join("\n")),
+    ...indexOf(song),
   }));
   const tagRows = songs.flatMap(({ id, tags }) =>
     Array.from(
@@ -81,9 +105,11 @@ export async function putSongs(sql: Sql, songs: Song[]) {
   await insertRows(sql, "songTags", tagRows);
 }
 
+/** An unchanged song keeps its updatedAt, which decides a later merge. */
 export async function saveSong(sql: Sql, draft: SongDraft, nowMs: number) {
-  const stamps = stampsForSave(await getSong(sql, draft.id), nowMs);
-  await putSongs(sql, [{ ...draft, ...stamps }]);
+  const saved = await getSong(sql, draft.id);
+  if (isSameValue(saved, { ...saved, ...draft })) return;
+  await putSongs(sql, [{ ...draft, ...stampsForSave(saved, nowMs) }]);
 }
 
 export function listSetsUsing(sql: Sql, songId: string) {

@@ -13,7 +13,7 @@ async function playOneSong(app) {
 test("acceptance check 8: a correction from 4:10 to 4:00", async ({ app }) => {
   await playOneSong(app);
   await app.press("Add correction");
-  await app.id("correction-entry").click();
+  await app.click(app.id("correction-entry"));
   await app.fill({ "New duration": "4:00" });
   await app.press("Save");
   await expect(app.alerts()).toHaveText("Enter a reason");
@@ -76,7 +76,7 @@ test("a performance is deleted only after a question", async ({ app }) => {
   await app.press("Delete");
   await app.answer("Cancel");
   await app.press("Back");
-  await app.id("history-row").click();
+  await app.click(app.id("history-row"));
   await app.press("Delete");
   await app.answer("Delete");
   await expect(app.text("No performances yet")).toBeVisible();

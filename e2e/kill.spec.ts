@@ -23,7 +23,7 @@ test("acceptance check 6: killed mid-performance", async ({ killable }) => {
   await expect(app.id("history-row")).toContainText("completed");
 });
 
-for (const path of ["/settings", "/stage"]) {
+for (const path of ["/", "/sets", "/history/performance?id=gone", "/stage"]) {
   test(`Abort at the prompt on ${path} asks, then leads to the summary`, async ({
     app,
   }) => {

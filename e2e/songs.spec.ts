@@ -60,9 +60,9 @@ test("every field is saved, and search and tags find the song", async ({
   await app.press("Save");
 
   await app.fill({ Search: "voce" });
-  await expect(app.id("song-row")).toHaveText(
+  await expect(app.id("song-row")).toHaveText([
     "VocêTim Maia · F#m · 98 BPM4:05",
-  );
+  ]);
   await app.fill({ Search: "%" });
   await expect(app.text("No songs match")).toBeVisible();
   await app.fill({ Search: "" });
@@ -70,7 +70,7 @@ test("every field is saved, and search and tags find the song", async ({
   await app.press("encore");
   await expect(app.id("song-row")).toHaveCount(1);
 
-  await app.id("song-row").click();
+  await app.click(app.id("song-row"));
   for (const [name, value] of Object.entries({ ...fields, Key: "F#m" })) {
     await expect(app.field(name)).toHaveValue(value);
   }
@@ -99,7 +99,7 @@ test("a swipe deletes, after a question that lists the sets", async ({
   await expect(app.id("set-row")).toContainText("1 entry");
 
   await app.tab("Songs");
-  await app.id("song-row").click();
+  await app.click(app.id("song-row"));
   await app.press("Delete");
   await app.answer("Delete");
   await expect(app.text("No songs yet")).toBeVisible();

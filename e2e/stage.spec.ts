@@ -138,6 +138,7 @@ test("Leave stage keeps the timer going, and no other set can start", async ({
   await app.press("Leave stage");
   await app.openSet();
   await expect(app.button("Start performance")).toBeDisabled();
+  await expect(app.text("This set is running now")).toBeVisible();
   await app.press("Cancel");
   for (const name of ["Songs", "Sets", "History", "Stats", "Settings"]) {
     await app.tab(name);
@@ -197,15 +198,15 @@ test("a drawing error leads to a screen that rebuilds the stage", async ({
 });
 
 test("a screen reader hears changes, not seconds", async ({ app, page }) => {
-  const heard = page.locator("body > [aria-live]");
+  const heard = () => page.locator("body > [aria-live]").textContent();
   await app.performOnStillClock([60, 60]);
   await app.pass(59);
-  await expect(heard).toHaveText("Running. Song 1, 1 of 2.");
+  await expect.poll(heard).toBe("Running. Song 1, 1 of 2.");
   await app.pass(2);
-  await expect(heard).toHaveText("Over time. Song 1, 1 of 2.");
+  await expect.poll(heard).toBe("Over time. Song 1, 1 of 2.");
   await app.tap("Complete entry");
   await app.press("Pause");
-  await expect(heard).toHaveText("Paused. Song 2, 2 of 2.");
+  await expect.poll(heard).toBe("Paused. Song 2, 2 of 2.");
 });
 
 test("the screen stays awake through a pause and a return, and sleeps after", async ({

@@ -6,7 +6,8 @@ export type Failure = {
   message: string;
   detail: string | undefined;
   /** Absent when trying again cannot help. */
-  retry: (() => void) | undefined;
+  retry?: () => void;
+  dismiss?(): void;
 };
 
 /**
@@ -31,6 +32,7 @@ export function useAction<Args extends unknown[]>(
     setIsBusy(false);
   }
 
+  const dismiss = () => setFailed(undefined);
   const refusal = failed?.error instanceof Refusal ? failed.error : null;
   const failure: Failure | undefined = failed && {
     message:
@@ -40,7 +42,8 @@ export function useAction<Args extends unknown[]>(
         : failureMessage(...failed.args)),
     detail: refusal ? refusal.detail : messageOf(failed.error),
     retry: refusal ? undefined : () => void run(...failed.args),
+    dismiss,
   };
 
-  return { run, isBusy, failure, dismiss: () => setFailed(undefined) };
+  return { run, isBusy, failure, dismiss };
 }

@@ -4,21 +4,18 @@ import { LIMITS } from "@/constants/limits";
 import {
   breakRow,
   movedRow,
-  savedRow,
   songRow,
   withDuration,
   type EntryRow,
 } from "@/lib/input/entryRows";
 import type { NewBreak } from "@/lib/input/setForm";
-import type { PlannedEntry } from "@/lib/records/setlist";
 import type { SongSummary } from "@/lib/records/song";
 import { newId } from "@/platform/ids";
 
 export type EntryRows = ReturnType<typeof useEntryRows>;
 
 /** The unsaved entry list of the set editor. */
-export function useEntryRows(saved: PlannedEntry[]) {
-  const [initial] = useState(() => saved.map(savedRow));
+export function useEntryRows(initial: EntryRow[]) {
   const [rows, setRows] = useState(initial);
 
   function add(row: EntryRow) {
@@ -42,7 +39,6 @@ export function useEntryRows(saved: PlannedEntry[]) {
   return {
     rows,
     edit,
-    isEdited: rows !== initial,
     limitMessage:
       rows.length >= LIMITS.entriesPerSet
         ? `A set holds at most ${LIMITS.entriesPerSet} entries.`

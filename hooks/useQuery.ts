@@ -3,7 +3,6 @@ import { useIsFocused } from "expo-router";
 
 import type { Sql, SqlValue } from "@/db/database";
 import { messageOf } from "@/lib/errors";
-import { clock } from "@/platform/clock";
 import { useServices } from "./useServices";
 
 export type Query<T> = {
@@ -42,14 +41,9 @@ export function useQueryInSight<Args extends SqlValue[], T>(
     }
     if (isInSight) void load();
     const stopListening = database.onChange(load);
-    // "The last 7 days" may have moved on while the app was away.
-    const stopWatching = clock.onAppActiveChange(
-      (isActive) => isActive && isInSight && load(),
-    );
     return () => {
       isCurrent = false;
       stopListening();
-      stopWatching();
     };
   }, [database, isInSight, read, argsJson, attempt]);
 
@@ -68,7 +62,11 @@ export function useQuery<Args extends SqlValue[], T>(
   return useQueryInSight(useIsFocused(), read, ...args);
 }
 
-export type PagedQuery<Row> = Query<Row[]> & { loadMore(): void };
+export type PagedQuery<Row> = Query<Row[]> & {
+  /** Changes when another list is asked for, not more of the same one. */
+  question: string;
+  loadMore(): void;
+};
 
 const FIRST_PAGE = 40;
 
@@ -83,6 +81,7 @@ export function usePagedQuery<Args extends SqlValue[], Row>(
   const query = useQuery(read, limit, ...args);
   return {
     ...query,
+    question: argsJson,
     loadMore() {
       if (query.data?.length === limit) setPage({ argsJson, limit: limit * 2 });
     },

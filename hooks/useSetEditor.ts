@@ -1,9 +1,12 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
+import { deleteDraft, type SetToEdit } from "@/db/setDrafts";
 import { saveSetlist } from "@/db/setlists";
-import { Refusal } from "@/lib/errors";
-import { setForm, setFormValues } from "@/lib/input/setForm";
-import { toEntryDraft, type SetPlan } from "@/lib/records/setlist";
+import { isSameValue } from "@/lib/collections";
+import { entryProblem } from "@/lib/input/entryRows";
+import { editsOfSaved, typedSetOf } from "@/lib/input/setEdits";
+import { setForm, withSavedEventAt } from "@/lib/input/setForm";
+import { toEntryDraft } from "@/lib/records/setlist";
 import type { ClockReading } from "@/lib/timer/timeline";
 import { clock } from "@/platform/clock";
 import { newId } from "@/platform/ids";
@@ -11,54 +14,78 @@ import { useAction } from "./useAction";
 import { useEntryRows } from "./useEntryRows";
 import { useForm } from "./useForm";
 import { useServices } from "./useServices";
+import { useSetDraft } from "./useSetDraft";
 
 export type SetEditorState = ReturnType<typeof useSetEditor>;
 
-export function useSetEditor(
-  saved: SetPlan | null,
-  { onSaved, onStarted }: { onSaved(): void; onStarted(): void },
-) {
+/** `opened` is null for a new set. */
+export function useSetEditor(opened: SetToEdit | null, onLeave: () => void) {
   const { database, stage } = useServices();
-  const [id] = useState(() => saved?.id ?? newId());
-  const form = useForm(setForm, setFormValues(saved));
-  const entries = useEntryRows(saved?.entries ?? []);
-  const isEdited = form.isEdited || entries.isEdited;
+  const saved = opened?.saved ?? null;
+  const [id] = useState(() => opened?.id ?? newId());
+  const [first] = useState(() => opened?.draft ?? editsOfSaved(saved));
+  const [stored, setStored] = useState(() => typedSetOf(editsOfSaved(saved)));
+  const [hasBeenRefused, setHasBeenRefused] = useState(false);
 
-  /** `startPressed` is when Start was tapped; Retry keeps that time. */
-  async function submit(startPressed: ClockReading | null) {
+  const form = useForm(setForm, first.values);
+  const entries = useEntryRows(first.rows);
+  const { values } = form;
+  const { rows } = entries;
+  const typed = useMemo(() => typedSetOf({ values, rows }), [values, rows]);
+  const isEdited = !isSameValue(typed, stored);
+  const draftFailure = useSetDraft(
+    id,
+    isEdited ? typed : null,
+    !!opened?.draft,
+  );
+  const problem = entryProblem(rows);
+
+  /** Resolves to whether the set is now saved. */
+  async function store() {
     const fields = form.submit();
-    if (!fields) return;
-    const bad = entries.rows.find((row) => row.error);
-    if (bad) {
-      const number = entries.rows.indexOf(bad) + 1;
-      throw new Refusal(`Check entry ${number}, ${bad.title}.`, bad.error);
-    }
-    // An unchanged set keeps its updatedAt, which decides a later merge.
-    if (isEdited) {
-      const draft = { id, ...fields, entries: entries.rows.map(toEntryDraft) };
-      await database.write((sql) =>
-        saveSetlist(sql, draft, clock.read().wallMs),
-      );
-    }
-    if (!startPressed) return onSaved();
-    await stage.start(id, startPressed);
-    onStarted();
+    setHasBeenRefused(problem !== undefined);
+    if (!fields || problem) return false;
+    if (!isEdited) return true;
+    const set = {
+      id,
+      ...withSavedEventAt(fields, saved),
+      entries: rows.map(toEntryDraft),
+    };
+    await database.write(async (sql) => {
+      await saveSetlist(sql, set, clock.read().wallMs);
+      await deleteDraft(sql, id);
+    });
+    setStored(typed);
+    return true;
   }
 
-  const { run, failure } = useAction(
-    (startPressed) =>
-      startPressed
-        ? "The performance could not be started."
-        : "The set could not be saved.",
-    submit,
+  const save = useAction("The set could not be saved.", async () => {
+    if (await store()) onLeave();
+  });
+  const start = useAction(
+    "The performance could not be started.",
+    async (pressed: ClockReading) => {
+      if (await store()) await stage.start(id, pressed);
+    },
   );
+  const discard = useAction("The draft could not be discarded.", async () => {
+    if (isEdited) await database.write((sql) => deleteDraft(sql, id));
+    onLeave();
+  });
 
   return {
+    id,
     form,
     entries,
     isEdited,
-    failure,
-    save: () => run(null),
-    start: () => run(clock.read()),
+    failure:
+      (hasBeenRefused ? problem : undefined) ??
+      start.failure ??
+      save.failure ??
+      discard.failure ??
+      draftFailure,
+    save: () => save.run(),
+    start: () => start.run(clock.read()),
+    discard: () => discard.run(),
   };
 }

@@ -1,18 +1,31 @@
+import { useState } from "react";
+
 import {
-  deleteSetlist,
-  duplicateSetlist,
-  getSetPlan,
-  listSets,
-} from "@/db/setlists";
+  deleteDraft,
+  getSetToEdit,
+  listDrafts,
+  type SetToEdit,
+} from "@/db/setDrafts";
+import { deleteSetlist, duplicateSetlist, listSets } from "@/db/setlists";
 import { clock } from "@/platform/clock";
 import { newId } from "@/platform/ids";
 import { useAction } from "./useAction";
-import { usePagedQuery, useQuery } from "./useQuery";
+import { usePagedQuery, useQuery, type Query } from "./useQuery";
 import { useServices } from "./useServices";
+
+export type { DraftSummary, SetToEdit } from "@/db/setDrafts";
 
 export const useSetList = () => usePagedQuery(listSets);
 
-export const useSetPlan = (id: string) => useQuery(getSetPlan, id);
+export const useSetDrafts = () => useQuery(listDrafts).data;
+
+/** A new set's draft goes when it is edited back to nothing; its editor stays. */
+export function useSetToEdit(id: string): Query<SetToEdit | null> {
+  const query = useQuery(getSetToEdit, id);
+  const [last, setLast] = useState<SetToEdit>();
+  if (query.data && query.data !== last) setLast(query.data);
+  return last?.id === id ? { ...query, data: last } : query;
+}
 
 export function useSetActions(id: string) {
   const { database } = useServices();
@@ -22,7 +35,10 @@ export function useSetActions(id: string) {
     ),
   );
   const remove = useAction("The set could not be deleted.", () =>
-    database.write((sql) => deleteSetlist(sql, id)),
+    database.write(async (sql) => {
+      await deleteSetlist(sql, id);
+      await deleteDraft(sql, id);
+    }),
   );
   return { duplicate, remove };
 }

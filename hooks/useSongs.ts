@@ -33,6 +33,7 @@ export function useTagFilter() {
   const [wanted, onChoose] = useState<string | null>(null);
   // A tag that has lost its last song has no chip left to turn it off.
   const chosen = tags.find((tag) => tagKey(tag) === tagKey(wanted ?? ""));
+  if (wanted !== null && chosen === undefined) onChoose(null);
   return { tags, chosen: chosen ?? null, onChoose };
 }
 
@@ -50,9 +51,11 @@ export function useSongEditor(saved: Song | null, onSaved: () => void) {
   const save = useAction("The song could not be saved.", async () => {
     const fields = form.submit();
     if (!fields) return;
-    await database.write((sql) =>
-      saveSong(sql, { id, ...fields }, clock.read().wallMs),
-    );
+    if (form.isEdited) {
+      await database.write((sql) =>
+        saveSong(sql, { id, ...fields }, clock.read().wallMs),
+      );
+    }
     onSaved();
   });
   return { form, save };

@@ -1,19 +1,18 @@
 import type { Sql } from "@/db/database";
 import { getPeriodTotals, listPerformances } from "@/db/history";
 import { lastDays } from "@/lib/stats";
-import { clock } from "@/platform/clock";
 import { usePagedQuery, useQuery } from "./useQuery";
+import { useToday } from "./useToday";
 
-const period = (days: number) => lastDays(days, clock.read().wallMs);
-
-const readTotals = (sql: Sql, days: number) =>
-  getPeriodTotals(sql, period(days));
-const readPerformances = (sql: Sql, limit: number, days: number) =>
-  listPerformances(sql, limit, period(days));
+const readTotals = (sql: Sql, days: number, todayMs: number) =>
+  getPeriodTotals(sql, lastDays(days, todayMs));
+const readPage = (sql: Sql, limit: number, days: number, todayMs: number) =>
+  listPerformances(sql, limit, lastDays(days, todayMs));
 
 export function useStats(days: number) {
+  const todayMs = useToday();
   return {
-    totals: useQuery(readTotals, days),
-    performances: usePagedQuery(readPerformances, days),
+    totals: useQuery(readTotals, days, todayMs),
+    performances: usePagedQuery(readPage, days, todayMs),
   };
 }

@@ -8,6 +8,7 @@ export function useTap(type: TapType) {
   const seq = useLive((live) => live.timer.seq);
   return {
     isLocked: useLive((live) => isLocked(live.locks, type, live.timeMs)),
-    onPress: () => void stage.tap(type, seq),
+    onPress: ({ heldMs }: { heldMs: number | null }) =>
+      void stage.tap(type, seq, heldMs ?? 0),
   };
 }

@@ -23,3 +23,14 @@ export function* batches<T>(items: readonly T[], size = 2000) {
     yield items.slice(from, from + size);
   }
 }
+
+/** Deep equality of plain data, whatever the order of its keys. */
+export function isSameValue(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (!a || !b || typeof a !== "object" || typeof b !== "object") return false;
+  const keys = Object.keys(a);
+  return (
+    keys.length === Object.keys(b).length &&
+    keys.every((key) => isSameValue(Reflect.get(a, key), Reflect.get(b, key)))
+  );
+}

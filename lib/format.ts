@@ -1,8 +1,6 @@
-import dayjs from "dayjs";
-
 import { dotted } from "./text";
 
-const twoDigits = (value: number) => String(value).padStart(2, "0");
+export const twoDigits = (value: number) => String(value).padStart(2, "0");
 
 /** m:ss, however many minutes. */
 export function formatMinutes(sec: number): string {
@@ -41,21 +39,3 @@ export function formatKeyAndTempo(key: string | null, bpm: number | null) {
 }
 
 export const toIso = (wallMs: number) => new Date(wallMs).toISOString();
-
-/** Runs twice in every tick of the stage, so it skips dayjs' pattern parsing. */
-export function formatTimeOfDay(wallMs: number): string {
-  const date = new Date(wallMs);
-  return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
-}
-
-export const formatTimestamp = (iso: string) => dayjs(iso).format("HH:mm:ss");
-
-export const formatDay = (iso: string) => dayjs(iso).format("D MMM");
-
-export const hasTimeOfDay = (iso: string) => iso.includes("T");
-
-/** "Sat 9 Jan 2027, 21:00" in local time; a bare date gets no time. */
-export function formatDate(iso: string): string {
-  const time = hasTimeOfDay(iso) ? ", HH:mm" : "";
-  return dayjs(iso).format(`ddd D MMM YYYY${time}`);
-}

@@ -13,25 +13,45 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const UNSEPARABLE = new RegExp(`[${Object.keys(PLAIN_LETTERS).join("")}]`, "g");
 
-/** Text without its case, accents or apostrophes. */
-export function fold(text: string): string {
+/** Accents, Hebrew and Arabic vowel marks, and Arabic's stretching stroke. */
+const MARKS =
+  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u0610-\u061a\u0640\u064b-\u065f\u0670\u06d6-\u06ed]/g;
+const INVISIBLE = /[\p{Cf}\ufe00-\ufe0f]/gu;
+
+const INSIDE_WORD = /([\p{L}\p{N}])\p{P}+(?=[\p{L}\p{N}])/gu;
+/** A closing % or # is part of its word: "100%", "C#". */
+const AROUND_WORD = /^\p{P}+|(?:(?![%#])\p{P})+$/gu;
+
+/** Text without its case, accents, apostrophes or invisible characters. */
+function plainLetters(text: string): string {
   return text
     .replace(/['’‘`´ʼ′＇]/g, "")
     .normalize("NFKD")
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, "")
+    .replace(MARKS, "")
+    .replace(INVISIBLE, "")
     .replace(/[“”„]/g, '"')
     .replace(UNSEPARABLE, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
+/** What search compares: "AC/DC" is "acdc", and "&" is "and". */
+export function searchForm(text: string): string {
+  return plainLetters(text).replaceAll("&", "and").replace(INSIDE_WORD, "$1");
+}
+
+/** A word of nothing but punctuation is looked for only if it stands alone. */
 export function searchWords(query: string): string[] {
-  return fold(query).split(/\s+/).filter(Boolean);
+  const typed = searchForm(query).split(/\s+/).filter(Boolean);
+  const words = typed
+    .map((word) => word.replace(AROUND_WORD, ""))
+    .filter(Boolean);
+  return words.length > 0 ? words : typed;
 }
 
 /** Orders as people read: "Set 2" before "Set 10", "(Da Le) Yaleo" under D. */
 export function sortKey(text: string): string {
-  return fold(text)
-    .replace(/^["([.…¿¡\s]+/, "")
+  return plainLetters(text)
+    .replace(/^[^\p{L}\p{N}]+(?=[\p{L}\p{N}])/u, "")
     .replace(/\d+/g, (digits) => digits.padStart(10, "0"));
 }
 

@@ -14,6 +14,12 @@ export type PeriodTotals = Totals & {
   longestSec: number;
 };
 
+/** When the local day began, and how much of it is left. */
+export function dayOf(nowMs: number) {
+  const { since, until } = lastDays(1, nowMs);
+  return { startMs: Date.parse(since), leftMs: Date.parse(until) - nowMs };
+}
+
 /** Today and the days before it, from local midnight to local midnight. */
 export function lastDays(days: number, nowMs: number): Period {
   const midnight = (daysAhead: number) =>

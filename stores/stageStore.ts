@@ -52,6 +52,8 @@ export type LiveGig = Gig & {
 
 export type StageState = {
   live: LiveGig | null;
+  /** False while the tabs are in front, with or without a timer going. */
+  isOnStage: boolean;
   /** The performance that ended last, whose summary follows the stage. */
   endedId: string | null;
 };
@@ -64,7 +66,11 @@ export function createStageStore(
   clock: Clock,
   onEntryEnded: () => void,
 ) {
-  const state = createStore<StageState>(() => ({ live: null, endedId: null }));
+  const state = createStore<StageState>(() => ({
+    live: null,
+    isOnStage: false,
+    endedId: null,
+  }));
   let session: { gig: Gig; ticker: Ticker } | null = null;
   let isWriting = false;
 
@@ -93,7 +99,7 @@ export function createStageStore(
       performance,
       entries,
       timer: replay(entries, events).state,
-      locks: lockAll(0),
+      locks: lockAll(wholeMs(from)),
       failedTap: null,
       awayMs,
     };
@@ -106,6 +112,14 @@ export function createStageStore(
     });
     session = { gig, ticker };
     ticker.tick();
+    state.setState({ isOnStage: true, endedId: null });
+  }
+
+  /** Locks the buttons, which may have come up under a finger. */
+  function enter() {
+    if (!session) return;
+    update({ awayMs: null, locks: lockAll(wholeMs(session.ticker.sample())) });
+    state.setState({ isOnStage: true });
   }
 
   function show(timer: TimerState, change: Partial<Gig> = {}) {
@@ -113,7 +127,7 @@ export function createStageStore(
     if (!hasEnded(timer.phase)) return update({ ...change, timer });
     const endedId = session.gig.performance.id;
     close();
-    state.setState({ live: null, endedId });
+    state.setState({ live: null, isOnStage: false, endedId });
   }
 
   async function write(tap: Tap, now: Checkpoint) {
@@ -133,10 +147,11 @@ export function createStageStore(
       () => null,
     );
     isWriting = false;
+    if (!session) return;
     if (!written) return update({ failedTap: tap });
     show(written, {
       failedTap: null,
-      locks: lockAfter(locks, tap.type, wholeMs(now)),
+      locks: lockAfter(locks, tap.type, wholeMs(session.ticker.sample())),
     });
     if (written.position > timer.position) onEntryEnded();
   }
@@ -166,14 +181,14 @@ export function createStageStore(
       open(trail, advance({ ...pressed, timeMs: 0 }, clock.read(), true), null);
     },
 
-    /** `seq` is the one that the screen showed when the tap was made. */
-    async tap(type: TapType, seq: number) {
+    /** `seq` is the one on screen. A lock judges a touch by when it began. */
+    async tap(type: TapType, seq: number, heldMs = 0) {
       if (!session) return;
       const now = session.ticker.sample();
       const monoMs = wholeMs(now);
       const { locks, awayMs } = session.gig;
       if (awayMs !== null && type !== "abort") return;
-      if (isLocked(locks, type, monoMs)) return;
+      if (isLocked(locks, type, monoMs - heldMs)) return;
       await write({ type, seq, monoMs, at: toIso(now.wallMs) }, now);
     },
 
@@ -182,11 +197,9 @@ export function createStageStore(
       await write(session.gig.failedTap, session.ticker.sample());
     },
 
-    /** The restore prompt's Resume. It writes no event. */
-    dismissPrompt() {
-      if (!session || session.gig.awayMs === null) return;
-      const locks = lockAll(wholeMs(session.ticker.sample()));
-      update({ awayMs: null, locks });
-    },
+    /** Back to stage, and the restore prompt's Resume. It writes no event. */
+    enter,
+    leave: () => state.setState({ isOnStage: false }),
+    forgetEnded: () => state.setState({ endedId: null }),
   };
 }

@@ -1,6 +1,6 @@
 const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
 
-/** Adds `setTimeZone`: a test's own `process.env` is a copy that Node ignores. */
+/** Adds `setTimeZone` and `setLocale`. A test's own `process.env` is a copy that Node ignores. */
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
@@ -8,5 +8,14 @@ module.exports = class extends ReactNativeEnvironment {
       process.env.TZ = zone;
     };
     this.global.setTimeZone("Europe/London");
+
+    // The device's language, which Node reads only when it starts.
+    const { DateTimeFormat } = this.global.Intl;
+    this.global.setLocale = (device) => {
+      this.global.Intl.DateTimeFormat = function (locale, options) {
+        return new DateTimeFormat(locale ?? device, options);
+      };
+    };
+    this.global.setLocale("en-GB");
   }
 };

@@ -20,6 +20,7 @@ import { shareAsync } from "expo-sharing";
 import { openDatabaseAsync } from "expo-sqlite";
 
 import { saveSetting } from "@/db/settings";
+import { DOUBLE_TAP_GUARD } from "@/platform/touches";
 import { files } from "@/test/fakeFileSystem";
 import { saveFriday } from "@/test/records";
 import { openTestDatabase } from "@/test/sqlite";
@@ -95,6 +96,25 @@ test("a gig survives a relaunch, taps back, and ends in its summary", async () =
   expect(
     screen.getAllByTestId("entry-actual").map((text) => text.props.children),
   ).toEqual(["0:01", "0:21"]);
+});
+
+test("a second touch on the same spot is taken by the root, not by a control", async () => {
+  await saveFriday(device.database, [240]);
+  await launch("/sets");
+  const root = screen.UNSAFE_getByProps({ ...DOUBLE_TAP_GUARD });
+  const isTaken = (timestamp, pageX = 300) =>
+    root.props.onStartShouldSetResponderCapture({
+      nativeEvent: { pageX, pageY: 100, timestamp },
+    });
+  expect(isTaken(1000)).toBe(false);
+  fireEvent.press(button("Duplicate"), { nativeEvent: { timestamp: 1060 } });
+  await pass(0);
+  expect([
+    isTaken(1180),
+    isTaken(1360),
+    isTaken(1360, 240),
+    isTaken(1460),
+  ]).toEqual([true, true, false, false]);
 });
 
 test("a screen reader reaches the abort confirmation without holding", async () => {
@@ -183,6 +203,7 @@ test("a screen reader moves a set's entry", async () => {
   fireEvent(handle, "accessibilityAction", {
     nativeEvent: { actionName: name },
   });
+  await pass(0);
   expect(
     within(screen.getAllByTestId("entry-row")[0]).getByText("Song 2"),
   ).toBeVisible();

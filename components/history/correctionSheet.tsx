@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { FlatList } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card, CardBody, CardButton } from "@/components/ui/card";
 import { FailureNotice } from "@/components/ui/failureNotice";
 import { DurationField, Field } from "@/components/ui/field";
-import { LIST_PROPS, Scroll } from "@/components/ui/scroll";
+import { List } from "@/components/ui/list";
+import { Scroll } from "@/components/ui/scroll";
 import { Sheet } from "@/components/ui/sheet";
 import { Row } from "@/components/ui/stack";
 import { Caption, Text } from "@/components/ui/text";
@@ -48,8 +48,7 @@ export function CorrectionSheet({ entries, onClose }: Props) {
           </Caption>
         </Scroll>
       ) : (
-        <FlatList
-          {...LIST_PROPS}
+        <List
           data={entries}
           renderItem={({ item }) => (
             <Card>

@@ -2,7 +2,8 @@ import { Card, CardBody } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
 import { Column, Row } from "@/components/ui/stack";
 import { Caption, Text } from "@/components/ui/text";
-import { formatDate, formatDuration, formatTimestamp } from "@/lib/format";
+import { formatDate, formatTimestamp } from "@/lib/dates";
+import { formatDuration } from "@/lib/format";
 import {
   EVENT_WORDS,
   OUTCOME_WORDS,

@@ -1,5 +1,5 @@
 import { Caption, Text } from "@/components/ui/text";
-import { formatDate } from "@/lib/format";
+import { formatDate } from "@/lib/dates";
 import type { PerformanceSummary } from "@/lib/records/history";
 
 /** When a performance was, and how it ended. */

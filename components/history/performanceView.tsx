@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { FlatList } from "react-native";
 import { router } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -9,7 +8,7 @@ import { Button } from "@/components/ui/button";
 import { Confirmation } from "@/components/ui/confirmation";
 import { DeleteButton } from "@/components/ui/deleteButton";
 import { FailureNotice } from "@/components/ui/failureNotice";
-import { LIST_PROPS } from "@/components/ui/scroll";
+import { List } from "@/components/ui/list";
 import { Column } from "@/components/ui/stack";
 import { Caption, Heading, Text } from "@/components/ui/text";
 import { useDeletePerformance } from "@/hooks/useHistory";
@@ -88,11 +87,10 @@ export function PerformanceView({ detail }: { detail: PerformanceDetail }) {
           onClose={() => setIsCorrecting(false)}
         />
       )}
-      <FlatList
-        {...LIST_PROPS}
+      <List
         windowSize={21}
-        data={rows}
-        renderItem={({ item }) => item}
+        data={rows.map((element) => ({ id: `${element.key}`, element }))}
+        renderItem={({ item }) => item.element}
         ListHeaderComponent={
           <Column gap={8}>
             <PerformanceLine summary={detail} />
@@ -108,6 +106,12 @@ export function PerformanceView({ detail }: { detail: PerformanceDetail }) {
               disabled={played.length === 0}
               onPress={() => setIsCorrecting(true)}
             />
+            {played.length === 0 && (
+              <Caption>
+                No entry was completed or skipped, so there is no time to
+                correct.
+              </Caption>
+            )}
           </Column>
         }
       />

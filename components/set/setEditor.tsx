@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field";
 import { Column, Row } from "@/components/ui/stack";
 import { useSetEditor } from "@/hooks/useSetEditor";
-import type { SetPlan } from "@/lib/records/setlist";
+import type { SetToEdit } from "@/hooks/useSets";
 import { BreakSheet } from "./breakSheet";
 import { EntryList } from "./entryList";
 import { EventFields, SetFields } from "./setFields";
@@ -17,11 +17,8 @@ import { SongPicker } from "./songPicker";
 
 const leave = () => router.dismissTo("/sets");
 
-export function SetEditor({ saved }: { saved: SetPlan | null }) {
-  const editor = useSetEditor(saved, {
-    onSaved: leave,
-    onStarted: () => router.replace("/stage"),
-  });
+export function SetEditor({ opened }: { opened: SetToEdit | null }) {
+  const editor = useSetEditor(opened, leave);
   const { form, entries } = editor;
   const [sheet, setSheet] = useState<"song" | "break" | null>(null);
   const closeSheet = () => setSheet(null);
@@ -35,13 +32,13 @@ export function SetEditor({ saved }: { saved: SetPlan | null }) {
   return (
     <>
       <EditorScreen
-        title={saved ? "Edit set" : "New set"}
+        title={opened?.saved ? "Edit set" : "New set"}
         isEdited={editor.isEdited}
         asksOnCancel
         isCovered={sheet !== null}
         failure={editor.failure}
         onSave={editor.save}
-        onLeave={leave}
+        onLeave={editor.discard}
       >
         <EntryList
           entries={entries}
@@ -68,6 +65,7 @@ export function SetEditor({ saved }: { saved: SetPlan | null }) {
           }
         />
         <SetFooter
+          setId={editor.id}
           rows={entries.rows}
           target={form.values.targetSec}
           onStart={editor.start}

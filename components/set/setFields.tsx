@@ -2,12 +2,19 @@ import { DurationField, Field } from "@/components/ui/field";
 import { Column, Row } from "@/components/ui/stack";
 import { Heading } from "@/components/ui/text";
 import type { SetEditorState } from "@/hooks/useSetEditor";
-import { parseTime } from "@/lib/input/eventDate";
-import { dateEcho, typedTarget } from "@/lib/input/setForm";
+import { durationInWords } from "@/lib/format";
+import {
+  dateEcho,
+  targetAsHours,
+  timeEcho,
+  typedTarget,
+} from "@/lib/input/setForm";
 
 type Props = Pick<SetEditorState, "form">;
 
 export function SetFields({ form }: Props) {
+  const target = form.field("targetSec");
+  const hoursSec = targetAsHours(target.value);
   return (
     <Column gap={14} style={{ paddingBottom: 8 }}>
       <Field label="Name" {...form.field("name")} />
@@ -15,7 +22,8 @@ export function SetFields({ form }: Props) {
         label="Target time"
         placeholder="Your slot, in minutes"
         schema={typedTarget}
-        {...form.field("targetSec")}
+        offer={hoursSec === null ? undefined : durationInWords(hoursSec)}
+        {...target}
       />
       <Heading>Running order</Heading>
     </Column>
@@ -42,7 +50,7 @@ export function EventFields({ form }: Props) {
             label="Event time"
             placeholder="HH:MM"
             autoCorrect={false}
-            echo={parseTime(form.values.eventTime).value ?? ""}
+            echo={timeEcho(form.values.eventTime)}
             {...form.field("eventTime")}
           />
         </Column>

@@ -7,16 +7,21 @@ import { Column, Row } from "@/components/ui/stack";
 import { Caption } from "@/components/ui/text";
 import { GUTTER } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
-import { useIsPerforming } from "@/hooks/useStage";
+import { useStageState } from "@/hooks/useStage";
 import { formatDifference, formatDuration } from "@/lib/format";
 import { plannedTotalSec, type EntryRow } from "@/lib/input/entryRows";
 import { typedTarget } from "@/lib/input/setForm";
 
-type Props = { rows: EntryRow[]; target: string; onStart(): void };
+type Props = {
+  setId: string;
+  rows: EntryRow[];
+  target: string;
+  onStart(): void;
+};
 
-export function SetFooter({ rows, target, onStart }: Props) {
+export function SetFooter({ setId, rows, target, onStart }: Props) {
   const { card, border } = useColors();
-  const isPerforming = useIsPerforming();
+  const running = useStageState(({ live }) => live?.performance);
   const totalSec = plannedTotalSec(rows);
   const targetSec = typedTarget.safeParse(target).data;
   return (
@@ -45,10 +50,16 @@ export function SetFooter({ rows, target, onStart }: Props) {
         label="Start performance"
         icon={Play}
         variant="secondary"
-        disabled={rows.length === 0 || isPerforming}
+        disabled={rows.length === 0 || running !== undefined}
         onPress={onStart}
       />
-      {isPerforming && <Caption>Another performance is still running.</Caption>}
+      {running && (
+        <Caption>
+          {running.setId === setId
+            ? "This set is running now. Edits here will not change that performance."
+            : "Another performance is still running."}
+        </Caption>
+      )}
     </Column>
   );
 }

@@ -10,7 +10,8 @@ import { toneOfDifference } from "@/components/ui/figure";
 import { Column, Row } from "@/components/ui/stack";
 import { Caption, Text } from "@/components/ui/text";
 import { useSetActions } from "@/hooks/useSets";
-import { formatDate, formatDuration } from "@/lib/format";
+import { formatDate } from "@/lib/dates";
+import { formatDuration } from "@/lib/format";
 import type { SetSummary } from "@/lib/records/setlist";
 import { countOf, dotted } from "@/lib/text";
 

@@ -5,7 +5,7 @@ import { Caption, Text } from "@/components/ui/text";
 import { useCreateBackup } from "@/hooks/useBackup";
 import { useInspection } from "@/hooks/useRestore";
 import { useIsPerforming } from "@/hooks/useStage";
-import { formatDate } from "@/lib/format";
+import { formatDate } from "@/lib/dates";
 import { RestoreSheet } from "./restoreSheet";
 import { SafetyBackups } from "./safetyBackups";
 import { Section } from "./section";

@@ -10,7 +10,7 @@ import { Scroll } from "@/components/ui/scroll";
 import { Sheet } from "@/components/ui/sheet";
 import { Caption } from "@/components/ui/text";
 import { useRestore, type Inspection } from "@/hooks/useRestore";
-import { formatDate } from "@/lib/format";
+import { formatDate } from "@/lib/dates";
 import { countOf } from "@/lib/text";
 import { countsInWords, PreviewTable } from "./previewTable";
 

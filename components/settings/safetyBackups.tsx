@@ -8,7 +8,8 @@ import {
   useShareSafetyBackup,
   type SafetyBackup,
 } from "@/hooks/useBackup";
-import { formatDate, toIso } from "@/lib/format";
+import { formatDate } from "@/lib/dates";
+import { toIso } from "@/lib/format";
 
 type Props = { canRestore: boolean; onRestore(name: string): void };
 

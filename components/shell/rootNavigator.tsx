@@ -1,37 +1,11 @@
-import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import {
-  DefaultTheme,
-  router,
-  Stack,
-  ThemeProvider,
-  usePathname,
-} from "expo-router";
+import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 
-import { RestorePrompt } from "@/components/stage/restorePrompt";
-import { StageSurface } from "@/components/stage/stageSurface";
 import { PALETTES } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
-import { useStageState } from "@/hooks/useStage";
-import { useStayAwake } from "@/hooks/useStayAwake";
+import { useStageRouting } from "@/hooks/useStageRouting";
 
-const BLACK = { backgroundColor: PALETTES.stage.background };
-
-/** The restore prompt comes before any route, so no other screen delays it. */
 export function RootNavigator() {
   const { background } = useColors();
-  const isPrompting = useStageState(({ live }) => live?.awayMs != null);
-  const [hasPrompted] = useState(isPrompting);
-  useStayAwake();
-
-  if (isPrompting) {
-    return (
-      <StageSurface>
-        <RestorePrompt />
-      </StageSurface>
-    );
-  }
-
   return (
     <ThemeProvider
       value={{
@@ -46,24 +20,17 @@ export function RootNavigator() {
           options={{
             gestureEnabled: false,
             animation: "none",
-            contentStyle: BLACK,
+            contentStyle: { backgroundColor: PALETTES.stage.background },
           }}
         />
       </Stack>
-      {hasPrompted && <ReturnToStage />}
+      <StageRouting />
     </ThemeProvider>
   );
 }
 
-/** Opens the stage, and keeps the screen dark until it is there. */
-function ReturnToStage() {
-  const isOnStage = usePathname() === "/stage";
-  const [hasArrived, setHasArrived] = useState(false);
-  if (isOnStage && !hasArrived) setHasArrived(true);
-
-  useEffect(() => {
-    if (!hasArrived) router.push("/stage");
-  }, [hasArrived]);
-
-  return hasArrived ? null : <View style={[StyleSheet.absoluteFill, BLACK]} />;
+/** A leaf, so that a change of route does not redraw the navigator. */
+function StageRouting() {
+  useStageRouting();
+  return null;
 }

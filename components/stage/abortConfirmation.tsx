@@ -1,10 +1,19 @@
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
 import { Confirmation } from "@/components/ui/confirmation";
 import { useLiveEntry } from "@/hooks/useStage";
+import { useStageLayout } from "@/hooks/useStageLayout";
 import { useTap } from "@/hooks/useTap";
 
 export function AbortConfirmation({ onClose }: { onClose(): void }) {
   const entry = useLiveEntry();
   const abort = useTap("abort");
+  const { isWide, sideWidth, controls } = useStageLayout();
+  const insets = useSafeAreaInsets();
+  // A blind tap on Complete entry must never land on this question's verb.
+  const keepClear = isWide
+    ? { right: sideWidth + insets.right }
+    : { bottom: controls.height + insets.bottom };
   return (
     <Confirmation
       title="Abort this performance?"
@@ -14,7 +23,8 @@ export function AbortConfirmation({ onClose }: { onClose(): void }) {
           : "Every entry has ended, but the performance will be recorded as aborted. To record it as completed, cancel and choose Finish."
       }
       verb="Abort"
-      onConfirm={abort.onPress}
+      keepClear={keepClear}
+      onConfirm={() => abort.onPress({ heldMs: null })}
       onClose={onClose}
     />
   );

@@ -1,20 +1,22 @@
-import { Pressable, StyleSheet } from "react-native";
-import { router } from "expo-router";
+import { StyleSheet } from "react-native";
 
+import { Pressable } from "@/components/ui/pressable";
 import { Text } from "@/components/ui/text";
 import { GUTTER, PALETTES, TOUCH_SIZE } from "@/constants/theme";
 import { ColorsContext } from "@/hooks/useColors";
+import { useServices } from "@/hooks/useServices";
 import { useLiveEntry } from "@/hooks/useStage";
 import { END_OF_SET } from "./currentEntry";
 
 export function BackToStage() {
+  const { stage } = useServices();
   const entry = useLiveEntry();
   return (
     <ColorsContext value={PALETTES.stage}>
       <Pressable
         role="button"
         aria-label="Back to stage"
-        onPress={() => router.navigate("/stage")}
+        onPress={stage.enter}
         style={({ pressed }) => [
           styles.banner,
           { backgroundColor: PALETTES.stage[pressed ? "accent" : "muted"] },

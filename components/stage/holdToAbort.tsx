@@ -1,35 +1,31 @@
-import { useEffect, useState } from "react";
-import {
-  Animated,
-  Easing,
-  Pressable,
-  StyleSheet,
-  View,
-  type GestureResponderEvent,
-} from "react-native";
+import { useState } from "react";
+import { Animated, Easing, StyleSheet, View } from "react-native";
 
+import { Pressable } from "@/components/ui/pressable";
 import { PALETTES, RADII, TOUCH_SIZE } from "@/constants/theme";
+import { useTimeout } from "@/hooks/useTimeout";
+import { forgetPress } from "@/platform/touches";
 import { AbortConfirmation } from "./abortConfirmation";
 import { StageText } from "./stageText";
 
 const HOLD_MS = 800;
 const HINT_MS = 2500;
-
-/** In a browser, a click made by a keyboard or screen reader counts no presses. */
-const isWithoutPointer = ({ nativeEvent }: GestureResponderEvent) =>
-  "detail" in nativeEvent && nativeEvent.detail === 0;
+const QUESTION_MS = 10_000;
 
 export function HoldToAbort() {
   const [progress] = useState(() => new Animated.Value(0));
   const [isHinting, setIsHinting] = useState(false);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const confirm = () => setIsConfirming(true);
+  const [askedBy, setAskedBy] = useState<"hold" | "request" | null>(null);
+  const confirm = () => setAskedBy("request");
+  useTimeout(isHinting, HINT_MS, () => setIsHinting(false));
+  // A hold can be a sleeve or a cable, and the question hides the stage.
+  useTimeout(askedBy === "hold", QUESTION_MS, () => setAskedBy(null));
 
-  useEffect(() => {
-    if (!isHinting) return;
-    const timer = setTimeout(() => setIsHinting(false), HINT_MS);
-    return () => clearTimeout(timer);
-  }, [isHinting]);
+  function hint() {
+    setIsHinting(true);
+    // The hold that it asks for may follow at once.
+    forgetPress();
+  }
 
   function fill() {
     Animated.timing(progress, {
@@ -49,12 +45,10 @@ export function HoldToAbort() {
         onAccessibilityAction={confirm}
         onAccessibilityTap={confirm}
         delayLongPress={HOLD_MS}
-        onLongPress={confirm}
+        onLongPress={() => setAskedBy("hold")}
         onPressIn={fill}
         onPressOut={() => progress.setValue(0)}
-        onPress={(event) =>
-          isWithoutPointer(event) ? confirm() : setIsHinting(true)
-        }
+        onPress={({ heldMs }) => (heldMs === null ? confirm() : hint())}
         style={styles.button}
       >
         <Animated.View
@@ -72,9 +66,7 @@ export function HoldToAbort() {
       <Animated.View
         style={[styles.bar, { transform: [{ scaleX: progress }] }]}
       />
-      {isConfirming && (
-        <AbortConfirmation onClose={() => setIsConfirming(false)} />
-      )}
+      {askedBy && <AbortConfirmation onClose={() => setAskedBy(null)} />}
     </View>
   );
 }

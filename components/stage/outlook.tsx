@@ -2,11 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { OVERRUN_COLOR, PALETTES } from "@/constants/theme";
 import { useLive, useLiveEntry } from "@/hooks/useStage";
-import {
-  formatDifference,
-  formatDuration,
-  formatTimeOfDay,
-} from "@/lib/format";
+import { formatTimeOfDay } from "@/lib/dates";
+import { formatDifference, formatDuration } from "@/lib/format";
 import { fitDigits, type TextBox } from "@/lib/stage/fitText";
 import type { StageLayout } from "@/lib/stage/layout";
 import { dotted } from "@/lib/text";

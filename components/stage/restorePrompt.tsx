@@ -59,7 +59,7 @@ export function RestorePrompt() {
           label="Resume"
           fixedTextSize={buttonTextSize * 1.25}
           style={[styles.button, { height: controls.primary }]}
-          onPress={stage.dismissPrompt}
+          onPress={stage.enter}
         />
         <Button
           label="Abort"

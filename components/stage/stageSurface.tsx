@@ -17,7 +17,11 @@ export function StageSurface({ children }: { children: ReactNode }) {
     <ColorsContext value={PALETTES.stage}>
       <StatusBar style="light" hidden />
       <SafeAreaView
-        style={{ flex: 1, backgroundColor: PALETTES.stage.background }}
+        style={{
+          position: "absolute",
+          inset: 0,
+          backgroundColor: PALETTES.stage.background,
+        }}
       >
         <ErrorBoundary
           fallback={(_, drawAgain) => (

@@ -8,12 +8,13 @@ import { RetryNotice } from "./retryNotice";
 import { StageFrame } from "./stageFrame";
 import { TopBar } from "./topBar";
 
-export function StageView({ onLeave }: { onLeave(): void }) {
+export function StageView() {
   const layout = useStageLayout();
   return (
     <StageFrame
+      testID="stage"
       layout={layout}
-      bar={<TopBar textSize={layout.barTextSize} onLeave={onLeave} />}
+      bar={<TopBar textSize={layout.barTextSize} />}
     >
       <View>
         <Outlook layout={layout} />

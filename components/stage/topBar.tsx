@@ -2,14 +2,14 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { PALETTES } from "@/constants/theme";
+import { useServices } from "@/hooks/useServices";
 import { useLive } from "@/hooks/useStage";
-import { formatTimeOfDay } from "@/lib/format";
+import { formatTimeOfDay } from "@/lib/dates";
 import { HoldToAbort } from "./holdToAbort";
 import { StageText } from "./stageText";
 
-type Props = { textSize: number; onLeave(): void };
-
-export function TopBar({ textSize, onLeave }: Props) {
+export function TopBar({ textSize }: { textSize: number }) {
+  const { stage } = useServices();
   const timeOfDay = useLive((live) => formatTimeOfDay(live.wallMs));
   const place = useLive(
     ({ entries: { length }, timer }) =>
@@ -23,7 +23,7 @@ export function TopBar({ textSize, onLeave }: Props) {
         size="small"
         fixedTextSize={13}
         style={styles.corner}
-        onPress={onLeave}
+        onPress={stage.leave}
       />
       <StageText size={textSize} color={PALETTES.stage.onMuted}>
         {place}

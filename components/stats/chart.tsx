@@ -6,7 +6,8 @@ import { toneOfDifference } from "@/components/ui/figure";
 import { Column, Row } from "@/components/ui/stack";
 import { Caption, Heading, Text } from "@/components/ui/text";
 import { useColors } from "@/hooks/useColors";
-import { formatDay, formatDifference, formatDuration } from "@/lib/format";
+import { formatDay } from "@/lib/dates";
+import { formatDifference, formatDuration } from "@/lib/format";
 import type { PerformanceSummary } from "@/lib/records/history";
 import { axisTicks } from "@/lib/stats";
 

@@ -1,14 +1,9 @@
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import type { LucideIcon } from "lucide-react-native";
 
 import { RADII, TOUCH_SIZE, type ColorName } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+import { Pressable, type PressableProps } from "./pressable";
 import { Text } from "./text";
 
 type Look = { text: ColorName; fill?: ColorName; border?: ColorName };

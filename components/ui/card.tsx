@@ -1,13 +1,8 @@
-import {
-  Pressable,
-  StyleSheet,
-  View,
-  type PressableProps,
-  type ViewProps,
-} from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { RADII, TOUCH_SIZE } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+import { Pressable, type PressableProps } from "./pressable";
 
 export function Card({ style, ...props }: ViewProps) {
   const { card, border } = useColors();

@@ -10,6 +10,8 @@ import { PortalHostContext } from "./portal";
 import { Row } from "./stack";
 import { Heading, Text } from "./text";
 
+const MARGIN = 16;
+
 type Props = {
   title: string;
   message: string;
@@ -17,11 +19,13 @@ type Props = {
   onConfirm(): void;
   /** Called after either answer. */
   onClose(): void;
+  /** Bands of the screen that the question stays out of. */
+  keepClear?: { right?: number; bottom?: number };
 };
 
 /** Asks before something that cannot be undone. It is open while mounted. */
 export function Confirmation(props: Props) {
-  const { title, message, verb, onConfirm, onClose } = props;
+  const { title, message, verb, onConfirm, onClose, keepClear } = props;
   const colors = useColors();
   const hostName = useContext(PortalHostContext);
   useBackButton(true, onClose);
@@ -37,7 +41,16 @@ export function Confirmation(props: Props) {
       <AlertDialog.Portal hostName={hostName}>
         {/* On a phone the portal draws outside this tree and its colours. */}
         <ColorsContext value={colors}>
-          <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+          <View
+            style={[
+              styles.scrim,
+              {
+                backgroundColor: colors.scrim,
+                paddingRight: MARGIN + (keepClear?.right ?? 0),
+                paddingBottom: MARGIN + (keepClear?.bottom ?? 0),
+              },
+            ]}
+          >
             <AlertDialog.Content
               style={StyleSheet.flatten([
                 styles.dialog,
@@ -87,7 +100,7 @@ const styles = StyleSheet.create({
     zIndex: 10_000,
     alignItems: "center",
     justifyContent: "center",
-    padding: 20,
+    padding: MARGIN,
     pointerEvents: "auto",
   },
   dialog: {

@@ -1,3 +1,5 @@
+import X from "lucide-react-native/icons/x";
+
 import { GUTTER } from "@/constants/theme";
 import type { Failure } from "@/hooks/useAction";
 import { useColors } from "@/hooks/useColors";
@@ -31,6 +33,15 @@ export function FailureNotice({ failure, isInset = true }: Props) {
           </Column>
           {failure.retry && (
             <Button label="Retry" variant="outline" onPress={failure.retry} />
+          )}
+          {failure.dismiss && (
+            <Button
+              label="Dismiss"
+              icon={X}
+              variant="ghost"
+              size="icon"
+              onPress={failure.dismiss}
+            />
           )}
         </Row>
       </CardBody>

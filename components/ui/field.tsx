@@ -1,17 +1,20 @@
 import type { ZodType } from "zod";
 
 import { durationEcho } from "@/lib/input/typed";
+import { Chip } from "./chip";
 import { Input, type InputProps } from "./input";
-import { Column } from "./stack";
+import { Column, Row } from "./stack";
 import { Caption, Text } from "./text";
 
 type FieldProps = InputProps & {
   /** What was understood. An empty one keeps its line, so nothing jumps. */
   echo?: string;
   echoTestID?: string;
+  /** Another reading of what was typed. One tap types it instead. */
+  offer?: string;
 };
 
-export function Field({ echo, echoTestID, ...input }: FieldProps) {
+export function Field({ echo, echoTestID, offer, ...input }: FieldProps) {
   return (
     <Column gap={6}>
       <Text variant="label" aria-hidden>
@@ -23,6 +26,12 @@ export function Field({ echo, echoTestID, ...input }: FieldProps) {
         <Caption testID={echoTestID} style={{ minHeight: 19 }}>
           {echo}
         </Caption>
+      )}
+      {offer !== undefined && (
+        <Row wraps>
+          <Caption>Did you mean</Caption>
+          <Chip label={offer} onPress={() => input.onChangeText?.(offer)} />
+        </Row>
       )}
     </Column>
   );

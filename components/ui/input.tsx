@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { FONTS, RADII, TOUCH_SIZE } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+import { forgetPress } from "@/platform/touches";
 
 export type InputProps = TextInputProps & {
   /** The accessible name. */
@@ -33,6 +34,7 @@ export function Input({
       aria-label={label}
       aria-invalid={error !== undefined}
       autoComplete="off"
+      onChange={forgetPress}
       inputMode={variant === "duration" ? "decimal" : undefined}
       placeholderTextColor={colors.onMuted}
       style={[

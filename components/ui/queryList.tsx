@@ -1,13 +1,13 @@
-import type { ReactElement } from "react";
-import { FlatList, type FlatListProps } from "react-native";
+import { useEffect, useRef, type ReactElement } from "react";
+import type { FlatList } from "react-native";
 
 import type { PagedQuery } from "@/hooks/useQuery";
 import { QueryFailure } from "./failureNotice";
-import { LIST_PROPS } from "./scroll";
+import { List, type ListProps } from "./list";
 
-type Props<Row> = Omit<FlatListProps<Row>, "data"> & {
+type Props<Row> = Omit<ListProps<Row>, "data"> & {
   query: PagedQuery<Row>;
-  empty: ReactElement;
+  empty: ReactElement | null;
 };
 
 /** A virtualised list that reads more of its query as it is scrolled. */
@@ -16,11 +16,19 @@ export function QueryList<Row extends { id: string }>({
   empty,
   ...props
 }: Props<Row>) {
+  const list = useRef<FlatList<Row>>(null);
+  const shownFor = useRef(query.question);
+  useEffect(() => {
+    if (shownFor.current === query.question) return;
+    shownFor.current = query.question;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query.question]);
+
   return (
     <>
       <QueryFailure query={query} />
-      <FlatList
-        {...LIST_PROPS}
+      <List
+        ref={list}
         data={query.data}
         onEndReached={query.loadMore}
         ListEmptyComponent={query.data ? empty : null}

@@ -8,20 +8,13 @@ export const SCROLL_PROPS = {
   keyboardShouldPersistTaps: "handled",
 } as const;
 
-const content = { flexGrow: 1, padding: GUTTER, paddingTop: 8 };
-
-export const LIST_PROPS = {
-  ...SCROLL_PROPS,
-  initialNumToRender: 12,
-  windowSize: 7,
-  contentContainerStyle: { ...content, gap: 8 },
-};
+export const CONTENT_PADDING = { flexGrow: 1, padding: GUTTER, paddingTop: 8 };
 
 export function Scroll(props: ScrollViewProps) {
   return (
     <ScrollView
       {...SCROLL_PROPS}
-      contentContainerStyle={{ ...content, gap: 14 }}
+      contentContainerStyle={{ ...CONTENT_PADDING, gap: 14 }}
       {...props}
     />
   );

@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { RADII, TOUCH_SIZE } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+import { Pressable } from "./pressable";
 import { Column } from "./stack";
 import { Caption, Text } from "./text";
 

@@ -42,11 +42,67 @@ test.each([
   ["maia soul", ["Você"]],
   ["mo", ["Étude 10"]],
   ["%", ["100% Pure"]],
-  ["_", ["snake_case"]],
+  ["_", []],
+  ["snake_case", ["snake_case"]],
   ["' OR 1=1 --", []],
   ["vocetim", []],
 ])("search for %j", async (query, expected) => {
   expect(await titles(query)).toEqual(expected);
+});
+
+const PUNCTUATED = [
+  "Y.M.C.A.",
+  "AC/DC Medley",
+  "Hey Jude",
+  "Rock & Roll",
+  "Sweet and Low",
+  "Paper\u200b Boats",
+  "שָׁלוֹם",
+  "حَبِيبِي",
+  "!!!",
+];
+
+test.each([
+  ["ymca", "Y.M.C.A."],
+  ["y.m.c.a", "Y.M.C.A."],
+  ["acdc", "AC/DC Medley"],
+  ["ac dc", "AC/DC Medley"],
+  ["hey, jude", "Hey Jude"],
+  ["hey\u200b ju\u00adde", "Hey Jude"],
+  ["“Hey Jude” -", "Hey Jude"],
+  ["rock and roll", "Rock & Roll"],
+  ["sweet & low", "Sweet and Low"],
+  ["paper boats", "Paper\u200b Boats"],
+  ["שלום", "שָׁלוֹם"],
+  ["حبيبي", "حَبِيبِي"],
+  ["!!", "!!!"],
+])("search for %j finds only %j", async (query, title) => {
+  for (const each of PUNCTUATED) await saveSong(sql, songDraft(each), NOW);
+  expect(await listSongs(sql, 99, query, null)).toMatchObject([{ title }]);
+});
+
+test("sorting skips any opening punctuation", async () => {
+  const sorted = [
+    "«Après»",
+    "#Beautiful",
+    "Coda",
+    "*Dawn*",
+    "– Echo",
+    "「Fjord」",
+  ];
+  for (const each of sorted) await saveSong(sql, songDraft(each), NOW);
+  expect((await listSongs(sql, 9, "", null)).map(({ id }) => id)).toEqual(
+    sorted,
+  );
+});
+
+test("a save that changes nothing writes nothing", async () => {
+  await saveFriday(database, [240]);
+  const changes = () => sql.getFirstAsync("SELECT total_changes()", []);
+  const before = await changes();
+  await saveSong(sql, songDraft("Song 1"), NOW + 1000);
+  await saveSetlist(sql, setDraft("Friday", ["Song 1"]), NOW + 1000);
+  expect(await changes()).toEqual(before);
 });
 
 test("songs sort as people read", async () => {
@@ -72,7 +128,7 @@ test("tags that differ by case are one filter, and go with their last song", asy
 
 test("each save is newer than the last, even on a clock set back", async () => {
   await saveSong(sql, songDraft("A"), NOW);
-  await saveSong(sql, songDraft("A"), NOW - 60_000);
+  await saveSong(sql, songDraft("A", { bpm: 90 }), NOW - 60_000);
   expect(await getSong(sql, "A")).toMatchObject({
     createdAt: "2027-01-09T21:00:00.000Z",
     updatedAt: "2027-01-09T21:00:00.001Z",

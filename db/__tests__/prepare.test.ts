@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 
-import { SCHEMA_VERSION } from "@/db/prepare";
+import { SCHEMA_VERSION } from "@/db/migrate";
 import { saveFriday } from "@/test/records";
 import { dump, openTestDatabase } from "@/test/sqlite";
 

@@ -1,15 +1,21 @@
-import { expect } from "@playwright/test";
+import { setTimeout as sleep } from "node:timers/promises";
 
+import { putPayload } from "@/db/payload";
 import { saveSetlist } from "@/db/setlists";
 import { saveSong } from "@/db/songs";
 import { NOW, setDraft, songDraft } from "@/test/records";
 import { withDatabase } from "./browserDatabase";
+import { expect } from "./expect";
+import { watchWrites } from "./watchWrites";
 
 /** The app as a user meets it: by the names on its controls. */
 export class App {
   constructor(page, origin) {
     this.page = page;
     this.origin = origin;
+    // Listening from the start: Playwright takes a moment to begin intercepting.
+    page.on("filechooser", () => {});
+    void page.addInitScript(watchWrites);
   }
 
   button = (name, within = this.page) =>
@@ -21,14 +27,26 @@ export class App {
   alerts = () => this.page.getByRole("alert");
 
   open = (path = "/") => this.page.goto(this.origin + path);
-  tab = (name) => this.page.getByRole("tab", { name }).click();
+  tab = (name) => this.click(this.page.getByRole("tab", { name }));
   choose = (name) =>
-    this.page.getByRole("radio", { name, exact: true }).click();
-  answer = (name) => this.button(name, this.dialog()).click();
+    this.click(this.page.getByRole("radio", { name, exact: true }));
+  answer = (name) => this.click(this.button(name, this.dialog()));
   withDatabase = (job) => withDatabase(this.page, this.origin, job);
 
+  /** Waits, as a person would, before touching the same spot again. */
+  async click(target) {
+    await target.hover();
+    const { x, y, width, height } = await target.boundingBox();
+    const [spot, last] = [{ x: x + width / 2, y: y + height / 2 }, this.spot];
+    if (last && Math.hypot(spot.x - last.x, spot.y - last.y) < 80) {
+      await sleep(last.at + 400 - performance.now());
+    }
+    await target.click();
+    this.spot = { ...spot, at: performance.now() };
+  }
+
   async press(...names) {
-    for (const name of names) await this.button(name).click();
+    for (const name of names) await this.click(this.button(name));
   }
 
   async fill(fields) {
@@ -48,9 +66,9 @@ export class App {
     await this.press("Add song");
     for (const title of titles) {
       await this.fill({ Search: title });
-      await this.id("pick-row")
-        .filter({ hasText: new RegExp(`^${title}`) })
-        .click();
+      await this.click(
+        this.id("pick-row").filter({ hasText: new RegExp(`^${title}`) }),
+      );
     }
     await this.press("Done");
   }
@@ -83,7 +101,18 @@ export class App {
     );
   }
 
-  openSet = () => this.id("set-row").getByRole("button").first().click();
+  /** Stores generated records without the screens. */
+  seedRecords = (payload) =>
+    this.withDatabase((database) =>
+      database.write((sql) => putPayload(sql, payload)),
+    );
+
+  rows = (source) =>
+    this.withDatabase((database) =>
+      database.read((sql) => sql.getAllAsync(source, [])),
+    );
+
+  openSet = () => this.click(this.id("set-row").getByRole("button").first());
 
   async drag(target, right, down) {
     await target.hover();
@@ -115,7 +144,13 @@ export class App {
 
   /** A gig on a clock that moves only when the test says so. */
   async performOnStillClock(songs, setFields) {
+    // The fake clock would also stop touches' own timestamps.
+    const stamp = `Event.prototype, "timeStamp"`;
+    await this.page.addInitScript(
+      `window.realStamp = Object.getOwnPropertyDescriptor(${stamp})`,
+    );
     await this.page.clock.install({ time: NOW - 600_000 });
+    await this.page.addInitScript(`Object.defineProperty(${stamp}, realStamp)`);
     await this.seed(songs, setFields);
     await this.open("/sets");
     await this.openSet();
@@ -132,7 +167,7 @@ export class App {
   async tap(name) {
     await this.press(name);
     await expect(
-      this.page.locator("[aria-disabled=true]").first(),
+      this.id("stage").locator("[aria-disabled=true]").first(),
     ).toBeVisible();
   }
 

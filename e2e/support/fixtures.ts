@@ -1,10 +1,11 @@
-import { test as base, expect } from "@playwright/test";
+import { test as base } from "@playwright/test";
 
 import { App } from "./app";
+import { expect } from "./expect";
 import { createProfile } from "./killableBrowser";
 import { listen, webBuild } from "./server";
 
-export { expect };
+export { expect } from "./expect";
 
 export const test = base.extend({
   origin: [

@@ -1,6 +1,7 @@
 import Papa from "papaparse";
 
-import { formatMinutes } from "@/lib/format";
+import { formatForSpreadsheet } from "@/lib/dates";
+import { formatMinutes, toIso } from "@/lib/format";
 import type { Writer } from "./kinds";
 
 type Cell = string | number | null | undefined;
@@ -21,6 +22,10 @@ const duration = (sec: number | null | undefined): Cell[] => [
   typeof sec === "number" ? formatMinutes(sec) : null,
 ];
 
+/** A bare date belongs to no zone. */
+const inUtc = (iso: string) =>
+  iso.includes("T") ? toIso(Date.parse(iso)) : iso;
+
 export const csvWriter: Writer = {
   songs: (songs) =>
     toCsv(
@@ -39,13 +44,14 @@ export const csvWriter: Writer = {
 
   sets: (sets) =>
     toCsv(
-      `set_name event_name event_at venue_name venue_notes target_sec target
+      `set_name event_name event_at event_at_local venue_name venue_notes target_sec target
        position kind title artist key bpm cue planned_sec planned set_id`,
       sets.flatMap((set) =>
         (set.entries.length > 0 ? set.entries : [null]).map((entry, index) => [
           set.name,
           set.eventName,
-          set.eventAt,
+          set.eventAt && inUtc(set.eventAt),
+          set.eventAt && formatForSpreadsheet(set.eventAt),
           set.venueName,
           set.venueNotes,
           ...duration(set.targetSec),
@@ -64,12 +70,13 @@ export const csvWriter: Writer = {
 
   history: (performances) =>
     toCsv(
-      `set_name started_at status position kind title outcome planned_sec planned
+      `set_name started_at started_at_local status position kind title outcome planned_sec planned
        actual_sec actual effective_sec effective correction_reason performance_id`,
       performances.flatMap((performance) =>
         performance.entries.map((entry) => [
           performance.setName,
           performance.startedAt,
+          formatForSpreadsheet(performance.startedAt),
           performance.status,
           entry.position + 1,
           entry.kind,

@@ -1,7 +1,7 @@
 // Plain text to hand to a bandmate. It does not rely on a fixed-width font.
 import { sumBy } from "@/lib/collections";
+import { formatDate } from "@/lib/dates";
 import {
-  formatDate,
   formatDifference,
   formatDuration,
   formatKeyAndTempo,

@@ -36,7 +36,10 @@ export function parseDuration(
   typed: string,
   { allowsLongBareMinutes = false } = {},
 ): Parsed<number> {
-  const text = plain(typed);
+  // "3.45 min" keeps its unit, and is refused: it may be a fraction.
+  const text = plain(typed)
+    .replace(/^(\d+ ?: ?\d+) ?(?:minutes?|mins?|m)\.?$/, "$1")
+    .replace(/^(\d+) ?: ?(\d+) ?(?:hours?|hrs?|h)\.?$/, "$1h$2");
   if (text === "") return { error: "Enter a duration, like 3:45" };
   if (/^[-−–]/.test(text)) return { error: "A duration cannot be negative" };
 

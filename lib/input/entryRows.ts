@@ -8,7 +8,7 @@ import {
 } from "@/lib/records/setlist";
 import type { SongSummary } from "@/lib/records/song";
 import { parseDuration } from "./duration";
-import { breakForm, type NewBreak } from "./setForm";
+import { breakForm } from "./setForm";
 import { blankOr, typedWith } from "./typed";
 
 /** An entry as the set editor holds it. */
@@ -45,7 +45,10 @@ export function songRow(id: string, song: SongSummary): EntryRow {
   });
 }
 
-export function breakRow(id: string, fields: NewBreak): EntryRow {
+export function breakRow(
+  id: string,
+  fields: Pick<EntryDraft, "breakLabel" | "plannedSec">,
+): EntryRow {
   return savedRow({
     ...fields,
     id,
@@ -65,6 +68,18 @@ export function withDuration(row: EntryRow, typedDuration: string): EntryRow {
     plannedSec: data ?? null,
     error: error?.issues[0]?.message,
   };
+}
+
+/** The first entry that cannot be saved, and why. */
+export function entryProblem(rows: EntryRow[]) {
+  const index = rows.findIndex((row) => row.error);
+  const row = rows[index];
+  return (
+    row && {
+      message: `Check entry ${index + 1}, ${row.title}.`,
+      detail: row.error,
+    }
+  );
 }
 
 export function movedRow(rows: EntryRow[], from: number, to: number) {

@@ -54,7 +54,7 @@ export function parseTime(typed: string): Parsed<string> {
   return { value: `${String(hourOfDay).padStart(2, "0")}:${minutes ?? "00"}` };
 }
 
-/** The instant of a local date and time, or the bare date without a time. */
+/** A local date and time with its offset, or the bare date without a time. */
 export function toEventAt(
   date: string | null,
   time: string | null,
@@ -63,6 +63,6 @@ export function toEventAt(
   if (date === null) return { error: "A time needs an event date" };
   const local = dayjs(`${date}T${time}`);
   return local.format("HH:mm") === time
-    ? { value: local.toISOString() }
+    ? { value: local.format() }
     : { error: "The clocks skip this time on that date" };
 }

@@ -1,7 +1,8 @@
-import dayjs from "dayjs";
 import * as z from "zod";
 
-import { formatDate, formatDuration, hasTimeOfDay } from "@/lib/format";
+import { isSameValue } from "@/lib/collections";
+import { clockReadingOf, formatClockTime, formatDate } from "@/lib/dates";
+import { formatDuration } from "@/lib/format";
 import { slotSeconds } from "@/lib/records/fields";
 import {
   setEntrySchema,
@@ -10,6 +11,7 @@ import {
 } from "@/lib/records/setlist";
 import { parseDuration } from "./duration";
 import { parseDate, parseTime, toEventAt } from "./eventDate";
+import { plain } from "./parsed";
 import {
   blankOr,
   typedDuration,
@@ -41,20 +43,44 @@ export const setForm = z
     return z.NEVER;
   });
 
-type SetFormValues = z.input<typeof setForm>;
+export type SetFormValues = z.input<typeof setForm>;
 
 export function setFormValues(saved: Setlist | null): SetFormValues {
-  const eventAt = saved?.eventAt;
+  const event = saved?.eventAt ? clockReadingOf(saved.eventAt) : null;
   return {
     name: saved?.name ?? "",
     targetSec: saved?.targetSec ? formatDuration(saved.targetSec) : "",
     eventName: saved?.eventName ?? "",
-    eventDate: eventAt ? dayjs(eventAt).format("YYYY-MM-DD") : "",
-    eventTime:
-      eventAt && hasTimeOfDay(eventAt) ? dayjs(eventAt).format("HH:mm") : "",
+    eventDate: event?.date ?? "",
+    eventTime: event?.time ? formatClockTime(event.time) : "",
     venueName: saved?.venueName ?? "",
     venueNotes: saved?.venueNotes ?? "",
   };
+}
+
+/** A date and time that still read the same keep the zone they were typed in. */
+export function withSavedEventAt(
+  fields: z.output<typeof setForm>,
+  saved: Setlist | null,
+) {
+  const [typed, kept] = [fields.eventAt, saved?.eventAt];
+  const readsTheSame =
+    typed && kept && isSameValue(clockReadingOf(typed), clockReadingOf(kept));
+  return readsTheSame ? { ...fields, eventAt: kept } : fields;
+}
+
+const SHORTEST_LIKELY_SLOT_SEC = 300;
+
+/** The slot that "1:30" would be as hours and minutes, if that is likelier. */
+export function targetAsHours(typed: string): number | null {
+  const sec = typedTarget.safeParse(typed).data;
+  const isClockForm = /^\d+ ?[:.,] ?\d+$/.test(plain(typed));
+  return sec && isClockForm && sec < SHORTEST_LIKELY_SLOT_SEC ? sec * 60 : null;
+}
+
+export function timeEcho(typed: string): string {
+  const { value } = parseTime(typed);
+  return value ? formatClockTime(value) : "";
 }
 
 export function dateEcho(typed: string): string {

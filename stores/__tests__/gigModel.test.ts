@@ -106,8 +106,7 @@ const STEPS = {
     await STEPS.kill(phone, witness, step);
   },
   async resumeAtPrompt(phone, witness) {
-    phone.stage.dismissPrompt();
-    if (!witness.isAtPrompt) return;
+    phone.stage.enter();
     witness.isAtPrompt = false;
     const untilMs = witness.nowMs + 600;
     witness.deafUntil = { advance: untilMs, toggle: untilMs };

@@ -22,7 +22,7 @@ const STEPS = {
   moveWallClock: (phone, ms) => phone.moveWallClock(ms),
   tap: (phone, name) =>
     name === "restore"
-      ? phone.stage.dismissPrompt()
+      ? phone.stage.enter()
       : phone.tap(name === "complete" ? "complete_entry" : name),
   expect: (phone, expected) => expect(observe(phone)).toMatchObject(expected),
 };

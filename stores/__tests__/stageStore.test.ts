@@ -116,3 +116,19 @@ test("rebuild replaces a corrupted state with the trail's", async () => {
   expect(phone.live.timer.position).toBe(1);
   expect(phone.live.readout.countdownSec).toBe(58);
 });
+
+test("the lock lasts 600 ms from when the entry shows, however slow its commit", async () => {
+  const phone = await Phone.performing([60, 60, 60]);
+  await phone.wait(1000);
+  phone.atStatement(0, (work) => {
+    phone.freeze(500);
+    return work();
+  });
+  await phone.tap("skip");
+  await phone.wait(599);
+  await phone.tap("skip");
+  expect(phone.stored().trail).toHaveLength(2);
+  await phone.wait(1);
+  await phone.tap("skip");
+  expect(phone.stored().trail).toHaveLength(3);
+});

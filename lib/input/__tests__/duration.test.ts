@@ -4,7 +4,7 @@ import { durationInWords, formatDuration } from "@/lib/format";
 import { correctionForm } from "@/lib/input/correctionForm";
 import { parseDuration } from "@/lib/input/duration";
 import { songRow, withDuration } from "@/lib/input/entryRows";
-import { breakForm, typedTarget } from "@/lib/input/setForm";
+import { breakForm, targetAsHours, typedTarget } from "@/lib/input/setForm";
 import { songForm } from "@/lib/input/songForm";
 
 const FIELDS = {
@@ -38,7 +38,8 @@ test.each(
     ["song", 90, "90s", "1:30"],
     ["song", 3600, "60", "60:00", "1h", "1:00:00"],
     ["break", 5400, "90:00", "1:30:00", "1h 30m", "1.30.00", "1h30", "90 min"],
-    ["target", 5400, "90"],
+    ["song", 225, "3:45 min", "3:45min", "3:45 mins.", "3:45 minutes"],
+    ["target", 5400, "90", "1:30 h", "1:30hrs"],
     ["target", null, "", "  "],
     ["correction", 0, "0", "0:00"],
   ]),
@@ -49,7 +50,7 @@ test.each(
 test.each(
   each([
     ["song", "two digits", "3:5", "3.5", "3,5", "3:456", "3m5", "1:5:00"],
-    ["song", "Ambiguous", "3.5 min", "1.5h"],
+    ["song", "Ambiguous", "3.5 min", "3.45 min", "1.5h"],
     ["song", "up to 59", "3:75", "1:75:00", "3m75s"],
     ["song", "negative", "-1", "−3:45"],
     ["song", "Not a duration", "abc", "3:", "3 45", "1e3", "3:45:00:00", "m"],
@@ -66,6 +67,18 @@ test.each(
   expect(FIELDS[field].safeParse(typed).error?.issues[0].message).toContain(
     cause,
   );
+});
+
+test.each([
+  ["1:30", 5400],
+  ["0.45", 2700],
+  ["4:59", 17_940],
+  ["5:00", null],
+  ["2", null],
+  ["90s", null],
+  ["1:30 min", null],
+])("a target of %j may have meant %s s", (typed, sec) => {
+  expect(targetAsHours(typed)).toBe(sec);
 });
 
 test("an override may be empty, and has a song's limit", () => {

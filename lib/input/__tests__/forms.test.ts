@@ -71,7 +71,8 @@ test.each([
   "%j in a London summer is %s UTC, and reads back the same",
   (eventTime, utc) => {
     const { data } = set({ eventDate: "2027-07-01", eventTime });
-    expect(data.eventAt).toBe(`2027-07-01T${utc}:00.000Z`);
+    expect(data.eventAt).toMatch(/\+01:00$/);
+    expect(Date.parse(data.eventAt)).toBe(Date.parse(`2027-07-01T${utc}Z`));
     expect(setForm.parse(setFormValues(data))).toEqual(data);
   },
 );

@@ -1,0 +1,93 @@
+// How to reach each screen from a launch, whatever was done before.
+import { backupText } from "@/test/backupFiles";
+import { Generator } from "@/test/generate";
+import { expect } from "./expect";
+
+/** Few words and fewer keys, so titles repeat and keys are shared. */
+export const records = (seed = 7) =>
+  new Generator(seed, Date.now()).payload(
+    { songs: 60, sets: 14, performances: 120 },
+    { setLength: 14 },
+  );
+
+async function launch(app, path) {
+  await app.open(path);
+  const prompt = app.id("restore-prompt");
+  await expect(app.page.getByRole("main").first()).toBeAttached();
+  if (!(await prompt.isVisible())) return;
+  await app.press("Abort");
+  await app.answer("Abort");
+  await expect(prompt).toBeHidden();
+  await app.open(path);
+}
+
+const at = (path) => (app) => launch(app, path);
+const then =
+  (screen, ...steps) =>
+  async (app) => {
+    await SCREENS[screen](app);
+    for (const step of steps) {
+      await (typeof step === "string" ? app.press(step) : step(app));
+    }
+  };
+const row =
+  (testID, index = 0) =>
+  (app) =>
+    app.click(app.id(testID).nth(index));
+const first = (name) => (app) => app.click(app.button(name).first());
+
+export const SCREENS = {
+  songs: at("/"),
+  "new song": then("songs", "Add", (app) =>
+    app.fill({ Title: "New", "Target duration": "3:00", Tags: "slow," }),
+  ),
+  "song editor": then("songs", row("song-row", 2)),
+  "delete a song": then("song editor", "Delete"),
+  sets: at("/sets"),
+  "delete a set": then("sets", first("Delete")),
+  "set editor": then("sets", (app) => app.openSet()),
+  "discard a set": then(
+    "set editor",
+    (app) => app.fill({ Name: "A changed name" }),
+    "Cancel",
+  ),
+  "song picker": then("set editor", "Add song"),
+  "new break": then("set editor", "Add break", (app) =>
+    app.fill({ Duration: "10" }),
+  ),
+  history: at("/history"),
+  performance: then("history", row("history-row")),
+  "delete a performance": then("performance", "Delete"),
+  "which entry": then("performance", "Add correction"),
+  correction: then("which entry", row("correction-entry"), (app) =>
+    app.fill({ "New duration": "3:00", Reason: "Late tap" }),
+  ),
+  stats: at("/stats"),
+  settings: at("/settings"),
+  preview: then("settings", async (app) => {
+    await app.pickBackup(backupText(records(8)));
+    await expect(app.id("preview-new")).toBeVisible();
+  }),
+  "replace question": then("preview", "Replace"),
+  restored: then("preview", "Merge", (app) =>
+    expect(app.button("Done")).toBeVisible(),
+  ),
+  stage: then("set editor", "Start performance"),
+  paused: then("stage", "Pause"),
+  "abort question": then("stage", (app) => app.holdAbort()),
+  "end of the set": then(
+    "sets",
+    "Add",
+    (app) => app.fill({ Name: "Z, one song" }),
+    "Add song",
+    row("pick-row"),
+    "Done",
+    "Start performance",
+    "Complete entry",
+  ),
+  "away from the stage": then("stage", "Leave stage"),
+  "restore prompt": then("stage", async (app) => {
+    await expect(app.id("stage-title")).toBeVisible();
+    await app.open();
+  }),
+};
