@@ -1,4 +1,4 @@
-import { existsSync, statSync } from "node:fs";
+import { existsSync, readdirSync, statSync } from "node:fs";
 
 import { findBrowser } from "./findBrowser.mjs";
 import { run, succeeds } from "./run.mjs";
@@ -9,10 +9,16 @@ const changedAt = (path) =>
 
 export function installPackages() {
   const installedAt = changedAt("node_modules/.package-lock.json");
-  if (installedAt > 0 && installedAt >= changedAt("package-lock.json")) return;
-  // `npm pack` leaves the lockfile out. Only the tests need an install script.
-  const verb = existsSync("package-lock.json") ? "ci" : "install";
-  run(`npm ${verb} --include=dev --ignore-scripts`);
+  // A changed or deleted patch needs the package as it was published.
+  const patches = readdirSync("patches").map((file) => `patches/${file}`);
+  const sources = ["package-lock.json", "patches", ...patches];
+  if (sources.some((path) => changedAt(path) > installedAt)) {
+    // `npm pack` leaves the lockfile out. Only the tests need an install script.
+    const verb = existsSync("package-lock.json") ? "ci" : "install";
+    run(`npm ${verb} --include=dev --ignore-scripts`);
+  }
+  // Every time, as any install that ignores scripts leaves the patches off.
+  run("npm run --silent postinstall");
 }
 
 export function installNodeSqlite() {

@@ -36,7 +36,8 @@ export function DragHandle({ title, onGrab, onStep }: Props) {
       size="icon"
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-      onPointerDown={onGrab}
+      // The list follows only a mouse's main button, so no other would let go.
+      onPointerDown={({ nativeEvent }) => nativeEvent.button === 0 && onGrab()}
       onTouchStart={onGrab}
       style={{ touchAction: "none" }}
     />

@@ -9,6 +9,7 @@ import { EntryCard } from "./entryCard";
 
 type Props = { entries: EntryRows; header: ReactElement; footer: ReactElement };
 
+/** Relies on the fixes to react-native-draggable-flatlist in patches/. */
 export function EntryList({ entries: { rows, edit }, header, footer }: Props) {
   return (
     <DraggableFlatList
@@ -22,7 +23,7 @@ export function EntryList({ entries: { rows, edit }, header, footer }: Props) {
       onDragEnd={({ from, to }) => edit.move(from, to)}
       // Without it, the list's pan gesture takes touches meant for scrolling.
       activationDistance={12}
-      // The default spring delays the new order by most of a second.
+      // With the default spring, rows make way too slowly for a quick drag.
       animationConfig={{ mass: 0.2, stiffness: 400, damping: 20 }}
       containerStyle={{ flex: 1 }}
       style={{ flex: 1 }}
