@@ -7,6 +7,7 @@ const LAYERS = [
   "components",
   "hooks",
   "stores",
+  "jobs",
   "db",
   "platform",
   "lib",
@@ -15,8 +16,9 @@ const LAYERS = [
 
 const DEVICE = ["expo", "expo-*", "react-native", "react-native-*"];
 const ALSO_BANNED = {
-  app: ["@/db/*"],
-  components: ["@/db/*"],
+  app: ["@/jobs/*", "@/db/*"],
+  components: ["@/jobs/*", "@/db/*"],
+  jobs: ["react", ...DEVICE],
   db: ["react", "react-native"],
   lib: ["react", ...DEVICE],
   constants: ["react", ...DEVICE],

@@ -1,5 +1,5 @@
+import type { RecordCounts } from "@/lib/backup/counts";
 import { Refusal } from "@/lib/errors";
-import type { RecordCounts } from "@/lib/feedback";
 import type { Payload } from "@/lib/records/payload";
 import type { Sql } from "./database";
 import { getAllSetlists, putSetlists } from "./setlists";

@@ -60,10 +60,36 @@ test.describe("in a build whose address is /feedback", () => {
     });
   });
 
+  test("thanks never stand under an unsent message", async () => {
+    await sendAndCompare();
+    await app.fill({ Message: "And another thing" });
+    await expect(app.text("Sent. Thank you.")).toBeHidden();
+  });
+
+  test("a failure goes with the message that it was about", async () => {
+    answer = (response) => response.writeHead(500).end();
+    await app.press("Send");
+    await expect(app.alerts()).toBeVisible();
+    await app.fill({ Message: "Something else" });
+    await expect(app.alerts()).toHaveCount(0);
+  });
+
+  const redirect = (response) =>
+    response.writeHead(302, { Location: "/" }).end();
+
   for (const [failure, cause, fail] of [
-    ["refuses", "403", (response) => response.writeHead(403).end()],
-    ["breaks", "500", (response) => response.writeHead(500).end()],
-    ["never answers", "within 10 seconds", () => {}],
+    [
+      "refuses",
+      /was not sent.*403/,
+      (response) => response.writeHead(403).end(),
+    ],
+    [
+      "breaks",
+      /was not sent.*500/,
+      (response) => response.writeHead(500).end(),
+    ],
+    ["redirects", /may not have arrived.*redirect/, redirect],
+    ["never answers", /may not have arrived.*within 10 seconds/, () => {}],
   ]) {
     test(`a server that ${failure} leaves the text, and nothing is queued`, async () => {
       answer = fail;

@@ -1,16 +1,17 @@
 import { getSettings, saveSetting } from "@/db/settings";
 import { safetyBackupsIn } from "@/lib/backup/safetyNames";
+import { messageOf, Refusal } from "@/lib/errors";
 import { datedFile } from "@/lib/files";
 import { toIso } from "@/lib/format";
 import { clock } from "@/platform/clock";
 import { shareFile } from "@/platform/files";
 import { safetyFolder } from "@/platform/safetyFolder";
 import { useAction } from "./useAction";
-import { useQuery } from "./useQuery";
+import { useQuery, useQueryInSight } from "./useQuery";
 import { useServices } from "./useServices";
 
 // Loaded on first use, to keep it off the launch path.
-export const loadBackups = () => import("@/db/backups");
+export const loadBackups = () => import("@/jobs/backups");
 
 export function useCreateBackup() {
   const { database } = useServices();
@@ -20,9 +21,14 @@ export function useCreateBackup() {
     const nowMs = clock.read().wallMs;
     const text = await createBackup(database, nowMs);
     await shareFile(datedFile("backup", "json", text, nowMs));
-    await database.write((sql) =>
-      saveSetting(sql, "lastBackupAt", toIso(nowMs)),
-    );
+    await database
+      .write((sql) => saveSetting(sql, "lastBackupAt", toIso(nowMs)))
+      .catch((error) => {
+        throw new Refusal(
+          "The backup was made, but its date could not be saved.",
+          messageOf(error),
+        );
+      });
   });
   return { ...create, lastBackupAt };
 }
@@ -34,7 +40,8 @@ export type SafetyBackup = Awaited<
   ReturnType<typeof listSafetyBackups>
 >[number];
 
-export const useSafetyBackups = () => useQuery(listSafetyBackups);
+export const useSafetyBackups = (isInSight: boolean) =>
+  useQueryInSight(isInSight, listSafetyBackups);
 
 export function useShareSafetyBackup({ name, savedAtMs }: SafetyBackup) {
   return useAction("The safety backup could not be shared.", async () => {

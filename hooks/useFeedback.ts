@@ -1,10 +1,10 @@
 import { useState } from "react";
 
 import { countRecords } from "@/db/payload";
-import { feedbackBody, feedbackForm } from "@/lib/feedback";
+import { feedbackBody, feedbackForm, Unconfirmed } from "@/lib/feedback";
 import { APP_INFO, FEEDBACK_URL } from "@/platform/appInfo";
 import { useAction } from "./useAction";
-import { useForm } from "./useForm";
+import { useForm, type FieldBinding } from "./useForm";
 import { useQuery } from "./useQuery";
 import { useSetting } from "./useSetting";
 
@@ -15,22 +15,40 @@ export function useFeedback() {
   const form = useForm(feedbackForm, { message: "" });
   const optIn = useSetting("diagnosticsOptIn");
   const counts = useQuery(countRecords).data;
-  const [isSent, setIsSent] = useState(false);
+  const [outcome, setOutcome] = useState<"sent" | "unconfirmed">();
   const body = feedbackBody(
     form.values.message,
     optIn.value && counts ? { ...APP_INFO, ...counts } : undefined,
   );
 
   const send = useAction(
-    "Your feedback was not sent. It is still here, to retry.",
+    outcome === "unconfirmed"
+      ? "Your feedback may not have arrived. It is still here, to retry."
+      : "Your feedback was not sent. It is still here, to retry.",
     async () => {
-      setIsSent(false);
+      setOutcome(undefined);
       if (!FEEDBACK_URL || !form.submit()) return;
-      await (await loadSender()).sendFeedback(FEEDBACK_URL, body);
+      const { sendFeedback } = await loadSender();
+      await sendFeedback(FEEDBACK_URL, body).catch((error) => {
+        if (error instanceof Unconfirmed) setOutcome("unconfirmed");
+        throw error;
+      });
       form.reset();
-      setIsSent(true);
+      setOutcome("sent");
     },
   );
 
-  return { form, optIn, body, send, isSent, url: FEEDBACK_URL };
+  const field = form.field("message");
+  const message: FieldBinding = {
+    ...field,
+    // Thanks and failures are about the message as it was.
+    onChangeText(text) {
+      setOutcome(undefined);
+      send.dismiss();
+      field.onChangeText(text);
+    },
+  };
+
+  const isSent = outcome === "sent";
+  return { message, optIn, body, send, isSent, url: FEEDBACK_URL };
 }

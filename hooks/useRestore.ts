@@ -1,7 +1,8 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
-import type { RestoreMode, RestoreSource } from "@/db/backups";
-import type { RestorePreview } from "@/lib/backup/merge";
+import type { RestoreMode, RestoreSource } from "@/jobs/backups";
+import type { RestorePreview } from "@/lib/backup/preview";
+import { UnknownOutcome } from "@/lib/errors";
 import { clock } from "@/platform/clock";
 import { pickTextFile } from "@/platform/files";
 import { safetyFolder } from "@/platform/safetyFolder";
@@ -42,23 +43,40 @@ export function useInspection() {
     inspection,
     isChecking,
     failure: open.failure,
+    dismiss: open.dismiss,
     openFile: () => open.run(null),
     openSafetyBackup: open.run,
     close: () => setInspection(null),
   };
 }
 
-export function useRestore(source: RestoreSource) {
+export function useRestore(source: RestoreSource, onRestored?: () => void) {
   const { database } = useServices();
   const [step, setStep] = useState("Starting…");
-  const [isComplete, setIsComplete] = useState(false);
+  const [outcome, setOutcome] = useState<
+    "restored" | "unchanged" | "unknown"
+  >();
   const restore = useAction(
     "The restore failed, and nothing was changed.",
     async (mode: RestoreMode) => {
       const { restoreBackup } = await loadBackups();
-      await restoreBackup(database, source, mode, clock.read().wallMs, setStep);
-      setIsComplete(true);
+      const nowMs = clock.read().wallMs;
+      const hasChanged = await restoreBackup(
+        database,
+        source,
+        mode,
+        nowMs,
+        setStep,
+      ).catch((error) => {
+        if (error instanceof UnknownOutcome) setOutcome("unknown");
+        throw error;
+      });
+      setOutcome(hasChanged ? "restored" : "unchanged");
     },
   );
-  return { ...restore, step, isComplete };
+  const report = useEffectEvent(() => onRestored?.());
+  useEffect(() => {
+    if (outcome === "restored") report();
+  }, [outcome]);
+  return { ...restore, step, outcome };
 }

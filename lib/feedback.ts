@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { LIMITS } from "@/constants/limits";
+import type { RecordCounts } from "./backup/counts";
 import { clean, typedText } from "./input/typed";
 import { requiredText } from "./records/fields";
 
@@ -8,11 +9,8 @@ export const feedbackForm = z.object({
   message: typedText.pipe(requiredText(LIMITS.notes, "Write a message first")),
 });
 
-export type RecordCounts = {
-  songs: number;
-  sets: number;
-  performances: number;
-};
+/** A request went out, and nothing says whether the message arrived. */
+export class Unconfirmed extends Error {}
 
 /** Versions and counts: never a title or a note. */
 type Diagnostics = RecordCounts & {

@@ -1,9 +1,11 @@
 import { useState } from "react";
+import { useIsFocused } from "expo-router";
 
 import { Button } from "@/components/ui/button";
 import { FailureNotice } from "@/components/ui/failureNotice";
 import { ProgressLine } from "@/components/ui/progressLine";
 import { Segmented } from "@/components/ui/segmented";
+import { useDismissal } from "@/hooks/useDismissal";
 import { useExport } from "@/hooks/useExport";
 import type { ExportFormat, ExportKind } from "@/lib/export/kinds";
 import { Section } from "./section";
@@ -22,7 +24,8 @@ const FORMATS = [
 export function ExportSection() {
   const [kind, setKind] = useState<ExportKind>("songs");
   const [format, setFormat] = useState<ExportFormat>("csv");
-  const { run, isBusy, failure } = useExport(kind, format);
+  const { run, isBusy, failure, dismiss } = useExport(kind, format);
+  useDismissal(dismiss, useIsFocused(), `${kind} ${format}`);
   return (
     <Section title="Export">
       <Segmented

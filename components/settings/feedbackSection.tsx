@@ -9,15 +9,10 @@ import { Section } from "./section";
 import { SettingSwitch } from "./settingSwitch";
 
 export function FeedbackSection() {
-  const { form, optIn, body, send, isSent, url } = useFeedback();
+  const { message, optIn, body, send, isSent, url } = useFeedback();
   return (
     <Section title="Feedback">
-      <Field
-        label="Message"
-        multiline
-        readOnly={send.isBusy}
-        {...form.field("message")}
-      />
+      <Field label="Message" multiline readOnly={send.isBusy} {...message} />
       <SettingSwitch
         label="Include diagnostics"
         hint="Versions and counts. Never titles or notes."

@@ -3,9 +3,10 @@ import { StyleSheet } from "react-native";
 import { Card, CardBody } from "@/components/ui/card";
 import { Row } from "@/components/ui/stack";
 import { Caption, Text } from "@/components/ui/text";
-import type { RestorePreview } from "@/lib/backup/merge";
+import { countsInWords } from "@/lib/backup/counts";
+import type { RestorePreview } from "@/lib/backup/preview";
 import { sumBy } from "@/lib/collections";
-import { countOf, dotted } from "@/lib/text";
+import { dotted } from "@/lib/text";
 
 const GROUPS = [
   { key: "new", label: "New" },
@@ -27,22 +28,19 @@ export function PreviewTable({ preview }: { preview: RestorePreview }) {
               {sumBy([songs, sets, performances], (counts) => counts[key])}
             </Text>
           </Row>
-          <Caption>{dotted(...countsInWords(preview, key))}</Caption>
+          <Caption>
+            {dotted(
+              ...countsInWords({
+                songs: songs[key],
+                sets: sets[key],
+                performances: performances[key],
+              }),
+            )}
+          </Caption>
         </CardBody>
       ))}
     </Card>
   );
-}
-
-export function countsInWords(
-  { songs, sets, performances }: RestorePreview,
-  key: keyof RestorePreview["songs"],
-) {
-  return [
-    countOf(songs[key], "song"),
-    countOf(sets[key], "set"),
-    countOf(performances[key], "performance"),
-  ];
 }
 
 const styles = StyleSheet.create({ label: { flex: 1 } });

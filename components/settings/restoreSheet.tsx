@@ -8,31 +8,45 @@ import { FailureNotice } from "@/components/ui/failureNotice";
 import { ProgressLine } from "@/components/ui/progressLine";
 import { Scroll } from "@/components/ui/scroll";
 import { Sheet } from "@/components/ui/sheet";
-import { Caption } from "@/components/ui/text";
 import { useRestore, type Inspection } from "@/hooks/useRestore";
-import { formatDate } from "@/lib/dates";
-import { countOf } from "@/lib/text";
-import { countsInWords, PreviewTable } from "./previewTable";
+import { lossesOfReplace } from "@/lib/backup/previewWords";
+import { RestoreChoices } from "./restoreChoices";
 
-type Props = { inspection: Inspection; onClose(): void };
+const ENDINGS = {
+  restored: {
+    title: "Restore complete",
+    hint: "Your songs, sets and history are ready.",
+  },
+  unchanged: {
+    title: "Nothing to merge",
+    hint: "This device already has everything in the backup, or a newer copy. Nothing was changed.",
+  },
+};
 
-export function RestoreSheet({
-  inspection: { source, preview },
-  onClose,
-}: Props) {
-  const { run, isBusy, step, isComplete, failure } = useRestore(source);
+type Props = {
+  inspection: Inspection;
+  /** For a device whose own data cannot be read, and so cannot be compared. */
+  replaceOnly?: boolean;
+  /** Called once the restore is stored, while the sheet still says so. */
+  onRestored?(): void;
+  onClose(): void;
+};
+
+export function RestoreSheet(props: Props) {
+  const { inspection, replaceOnly = false, onRestored, onClose } = props;
+  const { run, isBusy, step, outcome, failure } = useRestore(
+    inspection.source,
+    onRestored,
+  );
   const [isAsking, setIsAsking] = useState(false);
-  const removed = `${countsInWords(preview, "localOnly").join(", ")} and ${countOf(preview.localOnlyCorrections, "correction")}`;
+  const isChoosing = !isBusy && !outcome;
 
   function content() {
-    if (isComplete) {
+    const done = <Button label="Done" onPress={onClose} />;
+    if (outcome && outcome !== "unknown") {
       return (
-        <EmptyState
-          icon={Check}
-          title="Restore complete"
-          hint="Your songs, sets and history are ready."
-        >
-          <Button label="Done" onPress={onClose} />
+        <EmptyState icon={Check} {...ENDINGS[outcome]}>
+          {done}
         </EmptyState>
       );
     }
@@ -40,40 +54,36 @@ export function RestoreSheet({
     return (
       <>
         <FailureNotice failure={failure} isInset={false} />
-        <Caption>
-          A verified backup from {formatDate(source.createdAt)}.
-        </Caption>
-        <PreviewTable preview={preview} />
-        <Button label="Merge" onPress={() => run("merge")} />
-        <Caption>
-          Adds what is new, and keeps the newer copy of each song and set. It
-          brings back songs, sets and performances that you have deleted here
-          since.
-        </Caption>
-        <Button
-          label="Replace"
-          variant="danger"
-          onPress={() => setIsAsking(true)}
-        />
-        <Caption>
-          Leaves only what is in the backup, even where your copy is newer. It
-          would remove {removed}.
-        </Caption>
+        {/* After an unknown outcome the preview may no longer be true. */}
+        {outcome ? (
+          done
+        ) : (
+          <RestoreChoices
+            inspection={inspection}
+            replaceOnly={replaceOnly}
+            onMerge={() => run("merge")}
+            onReplace={() => setIsAsking(true)}
+          />
+        )}
       </>
     );
   }
 
   return (
     <Sheet
-      title={isBusy || isComplete ? "Restore" : "Preview"}
-      hasCancel={!isBusy && !isComplete}
+      title={isChoosing ? "Preview" : "Restore"}
+      hasCancel={isChoosing}
       onClose={() => isBusy || onClose()}
     >
       <Scroll>{content()}</Scroll>
       {isAsking && (
         <Confirmation
           title="Replace all your data?"
-          message={`This removes ${removed}. Whatever is here now is first written to a safety backup, which Settings can restore.`}
+          message={
+            replaceOnly
+              ? "The app will hold what is in this backup, and nothing else."
+              : `${lossesOfReplace(inspection.preview)} Whatever is here now is first written to a safety backup, which Settings can restore.`
+          }
           verb="Replace"
           onConfirm={() => run("replace")}
           onClose={() => setIsAsking(false)}

@@ -8,21 +8,35 @@ import {
   useShareSafetyBackup,
   type SafetyBackup,
 } from "@/hooks/useBackup";
+import { useDismissal } from "@/hooks/useDismissal";
+import { countsInWords } from "@/lib/backup/counts";
+import { SAFETY_BACKUPS_KEPT } from "@/lib/backup/safetyNames";
 import { formatDate } from "@/lib/dates";
 import { toIso } from "@/lib/format";
+import { dotted } from "@/lib/text";
 
-type Props = { canRestore: boolean; onRestore(name: string): void };
+type Props = {
+  isInSight?: boolean;
+  canRestore: boolean;
+  onRestore(name: string): void;
+};
 
-export function SafetyBackups(props: Props) {
-  const query = useSafetyBackups();
+export function SafetyBackups({ isInSight = true, ...props }: Props) {
+  const query = useSafetyBackups(isInSight);
   if (!query.data?.length) return <QueryFailure query={query} />;
   return (
     <>
       <Caption>
-        A safety backup holds your data as it was just before a restore.
+        A safety backup holds your data as it was just before a restore. The
+        newest {SAFETY_BACKUPS_KEPT} are kept.
       </Caption>
       {query.data.map((backup) => (
-        <SafetyRow key={backup.name} backup={backup} {...props} />
+        <SafetyRow
+          key={backup.name}
+          backup={backup}
+          isInSight={isInSight}
+          {...props}
+        />
       ))}
     </>
   );
@@ -30,10 +44,12 @@ export function SafetyBackups(props: Props) {
 
 function SafetyRow({
   backup,
+  isInSight,
   canRestore,
   onRestore,
-}: Props & { backup: SafetyBackup }) {
+}: Required<Props> & { backup: SafetyBackup }) {
   const share = useShareSafetyBackup(backup);
+  useDismissal(share.dismiss, isInSight, canRestore);
   const link = { variant: "link", size: "small" } as const;
   return (
     <Card testID="safety-backup">
@@ -51,6 +67,11 @@ function SafetyRow({
           />
           <Button {...link} label="Share" onPress={() => share.run()} />
         </Row>
+        <Caption>
+          {backup.counts
+            ? dotted(...countsInWords(backup.counts))
+            : "Tap Restore to see what it holds."}
+        </Caption>
         <FailureNotice failure={share.failure} isInset={false} />
       </CardBody>
     </Card>

@@ -1,19 +1,21 @@
 import { LIMITS } from "@/constants/limits";
+import type { Database, Sql } from "@/db/database";
+import { deleteAllRecords, getPayload, putPayload } from "@/db/payload";
+import { countsOf } from "@/lib/backup/counts";
 import {
   checkBackupSize,
   serializeBackup,
   SIZE_LIMIT_WORDS,
 } from "@/lib/backup/format";
-import { isEmpty, planMerge, previewRestore } from "@/lib/backup/merge";
+import { isEmpty, planMerge } from "@/lib/backup/merge";
+import { previewRestore } from "@/lib/backup/preview";
 import { namesToPrune, nextSafetyName } from "@/lib/backup/safetyNames";
 import { verifyBackup, type Backup } from "@/lib/backup/verify";
-import { messageOf, Refusal } from "@/lib/errors";
+import { messageOf, Refusal, UnknownOutcome } from "@/lib/errors";
 import { toIso } from "@/lib/format";
 import type { Payload } from "@/lib/records/payload";
 import { safetyFolder } from "@/platform/safetyFolder";
 import { sha256 } from "@/platform/sha256";
-import type { Database } from "./database";
-import { deleteAllRecords, getPayload, putPayload } from "./payload";
 
 export { checkBackupSize };
 
@@ -59,13 +61,14 @@ export async function inspectBackup(
 }
 
 async function writeSafetyBackup(payload: Payload, nowMs: number) {
-  const name = nextSafetyName(await safetyFolder.list());
+  const name = nextSafetyName(await safetyFolder.list(), countsOf(payload));
   try {
     await safetyFolder.write(
       name,
       await serializeBackup(payload, toIso(nowMs), sha256),
     );
     await checkOwnFile(await safetyFolder.read(name));
+    return name;
   } catch (error) {
     await safetyFolder.remove(name).catch(() => {});
     throw new Error(
@@ -80,7 +83,10 @@ async function pruneSafetyBackups(spared: string | null) {
   }
 }
 
-/** One transaction, so the safety backup holds exactly what is overwritten. */
+/**
+ * One transaction, so the safety backup holds exactly what is overwritten.
+ * Resolves to false after a Merge that had nothing to write.
+ */
 export async function restoreBackup(
   database: Database,
   { payload, safetyName }: RestoreSource,
@@ -88,21 +94,32 @@ export async function restoreBackup(
   nowMs: number,
   onProgress: (step: string) => void,
 ) {
-  await database.write(async (sql) => {
+  let written: string | undefined;
+
+  async function restore(sql: Sql) {
     onProgress("Reading your data…");
     const local = await getPayload(sql);
-    const { changes, overwrites } =
-      mode === "merge"
-        ? planMerge(local, payload)
-        : { changes: payload, overwrites: !isEmpty(local) };
-    if (overwrites) {
+    const changes = mode === "merge" ? planMerge(local, payload) : payload;
+    if (mode === "merge" && isEmpty(changes)) return false;
+    // A copy of nothing must not push out a safety backup that holds something.
+    if (mode === "merge" || !isEmpty(local)) {
       onProgress("Writing a safety backup…");
-      await writeSafetyBackup(local, nowMs);
+      written = await writeSafetyBackup(local, nowMs);
     }
     onProgress("Restoring…");
     if (mode === "replace") await deleteAllRecords(sql);
     await putPayload(sql, changes);
+    return true;
+  }
+
+  const hasChanged = await database.write(restore).catch(async (error) => {
+    // If the restore may have happened, this is the only copy of the old data.
+    if (written && !(error instanceof UnknownOutcome)) {
+      await safetyFolder.remove(written).catch(() => {});
+    }
+    throw error;
   });
   // The restore has committed. A spare file is pruned by the next one.
-  await pruneSafetyBackups(safetyName).catch(() => {});
+  if (written) await pruneSafetyBackups(safetyName).catch(() => {});
+  return hasChanged;
 }
