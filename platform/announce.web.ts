@@ -9,3 +9,6 @@ document.body.append(region);
 export function announce(text: string): void {
   region.textContent = text;
 }
+
+/** The browser already reads an element whose role is alert or status. */
+export function announceLiveRegion(_text: string): void {}
