@@ -54,6 +54,12 @@ export default (): ExpoConfig => {
           backgroundColor: ICON_BACKGROUND,
         },
       ],
+      // iOS 27 stops an app at launch unless it has the scene life cycle.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+      // Listed first, so that it runs after the next, which clears its style.
+      "./plugins/withSchemeNavigationBar",
+      ["expo-navigation-bar", { enforceContrast: false }],
+      "./plugins/withLastingActivity",
       "./plugins/withoutICloudBackup",
       "./plugins/withoutDeviceTransfer",
     ],

@@ -85,6 +85,42 @@ for (const env of [
   });
 }
 
+test("Android keeps its Activity when a pedal pairs or a setting changes", () => {
+  const [, changes] = prebuild("android")(MANIFEST).match(
+    /configChanges="([^"]*)"/,
+  );
+  expect(changes.split("|")).toEqual(
+    expect.arrayContaining([
+      ...["keyboard", "keyboardHidden", "navigation", "touchscreen"],
+      ...["orientation", "screenSize", "uiMode", "fontScale"],
+      ...["fontWeightAdjustment", "locale", "layoutDirection", "mcc", "mnc"],
+    ]),
+  );
+  expect(changes).not.toContain("density");
+});
+
+test("Android's navigation bar is clear, with buttons that suit the scheme", () => {
+  const read = prebuild("android");
+  const resource = (path) => read(`android/app/src/main/res/${path}.xml`);
+  const styles = resource("values/styles");
+  expect(styles).toContain("xmlns:tools=");
+  expect(styles).toMatch(/android:enforceNavigationBarContrast"[^>]*>false</);
+  expect(styles).toMatch(/windowLightNavigationBar"[^>]*>@bool\/is_day</);
+  expect(resource("values/scheme")).toContain('"is_day">true<');
+  expect(resource("values-night/scheme")).toContain('"is_day">false<');
+});
+
+test("iOS starts the app's code from a scene, once", () => {
+  const read = prebuild("ios");
+  expect(read("ios/SetlistTimer/Info.plist")).toMatch(
+    /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/,
+  );
+  const appDelegate = read("ios/SetlistTimer/AppDelegate.swift");
+  expect(appDelegate).toContain("ExpoReactNativeFactoryProvider {");
+  expect(appDelegate).toContain("reactNativeFactory = factory");
+  expect(appDelegate).not.toMatch(/startReactNative|UIWindow\(/);
+});
+
 test("iOS keeps data out of iCloud before the app's code starts, and rotates", () => {
   const read = prebuild("ios");
   expect(read("ios/SetlistTimer/AppDelegate.swift")).toMatch(

@@ -15,3 +15,6 @@ jest.mock("expo-keep-awake", () => ({
 jest.mock("expo-file-system", () => jest.requireActual("./fakeFileSystem"));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-navigation-bar", () => ({
+  NavigationBar: { setStyle: jest.fn() },
+}));

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import {
   OVERRUN_COLOR,
@@ -8,7 +8,7 @@ import {
 } from "@/constants/theme";
 import { useLive } from "@/hooks/useStage";
 import { formatCountdown, formatMinutes } from "@/lib/format";
-import { fitDigits } from "@/lib/stage/fitText";
+import { fitDigits, MONO_LINE_HEIGHT } from "@/lib/stage/fitText";
 import { PROGRESS_HEIGHT, type StageLayout } from "@/lib/stage/layout";
 import { isClosing, statusWord } from "@/lib/timer/readout";
 import { StageText } from "./stageText";
@@ -52,17 +52,32 @@ function Digits({ width, height, color }: DigitsProps) {
       ? formatMinutes(readout.elapsedSec)
       : formatCountdown(readout.countdownSec),
   );
+  const size = fitDigits(text.length, width, height);
   return (
     <StageText
       testID="stage-countdown"
       font="mono"
-      size={fitDigits(text.length, width, height)}
+      size={size}
       color={color}
-      style={[styles.digits, { height, lineHeight: height }]}
+      style={[styles.digits, centredLine(size, height)]}
     >
       {text}
     </StageText>
   );
+}
+
+/**
+ * iOS takes all that a tight line lacks from its top, which lifts the text. So
+ * there the line keeps the font's own height, and overhangs the box evenly.
+ */
+function centredLine(fontSize: number, boxHeight: number) {
+  const least = Platform.OS === "ios" ? fontSize * MONO_LINE_HEIGHT : 0;
+  const height = Math.max(boxHeight, Math.ceil(least));
+  return {
+    height,
+    lineHeight: height,
+    marginVertical: (boxHeight - height) / 2,
+  };
 }
 
 function Progress({ color }: { color: string }) {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { StatusBar } from "expo-status-bar";
 
@@ -8,11 +8,13 @@ import { PALETTES } from "@/constants/theme";
 import { useBackButton } from "@/hooks/useBackButton";
 import { ColorsContext } from "@/hooks/useColors";
 import { useServices } from "@/hooks/useServices";
+import { darkenNavigationBar } from "@/platform/navigationBar";
 
 /** White on black, deaf to Back, and able to recover from a drawing error. */
 export function StageSurface({ children }: { children: ReactNode }) {
   const { stage } = useServices();
   useBackButton(true);
+  useEffect(() => darkenNavigationBar(), []);
   return (
     <ColorsContext value={PALETTES.stage}>
       <StatusBar style="light" hidden />

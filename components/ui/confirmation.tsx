@@ -1,4 +1,4 @@
-import { useContext, useEffect } from "react";
+import { useEffect } from "react";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import * as AlertDialog from "@rn-primitives/alert-dialog";
 
@@ -6,7 +6,7 @@ import { RADII } from "@/constants/theme";
 import { useBackButton } from "@/hooks/useBackButton";
 import { ColorsContext, useColors } from "@/hooks/useColors";
 import { Button } from "./button";
-import { PortalHostContext } from "./portal";
+import { useDialogHost } from "./portal";
 import { Row } from "./stack";
 import { Heading, Text } from "./text";
 
@@ -27,7 +27,7 @@ type Props = {
 export function Confirmation(props: Props) {
   const { title, message, verb, onConfirm, onClose, keepClear } = props;
   const colors = useColors();
-  const hostName = useContext(PortalHostContext);
+  const hostName = useDialogHost();
   useBackButton(true, onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -52,6 +52,8 @@ export function Confirmation(props: Props) {
             ]}
           >
             <AlertDialog.Content
+              // Flattened, it would not get VoiceOver's escape gesture.
+              collapsable={false}
               style={StyleSheet.flatten([
                 styles.dialog,
                 {

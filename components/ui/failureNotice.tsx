@@ -4,12 +4,16 @@ import { GUTTER } from "@/constants/theme";
 import type { Failure } from "@/hooks/useAction";
 import { useColors } from "@/hooks/useColors";
 import type { Query } from "@/hooks/useQuery";
+import { Alert } from "./alert";
 import { Button } from "./button";
 import { Card, CardBody } from "./card";
-import { Column, Row } from "./stack";
+import { Row } from "./stack";
 import { Caption, Text } from "./text";
 
 type Props = { failure: Failure | undefined; isInset?: boolean };
+
+const spoken = ({ message, detail, retry }: Failure) =>
+  [message, detail, retry && "Retry is available."].filter(Boolean).join("\n");
 
 export function FailureNotice({ failure, isInset = true }: Props) {
   const { destructive } = useColors();
@@ -23,14 +27,14 @@ export function FailureNotice({ failure, isInset = true }: Props) {
     >
       <CardBody>
         <Row>
-          <Column fills gap={2} role="alert" aria-live="assertive">
+          <Alert text={spoken(failure)} style={{ flex: 1, gap: 2 }}>
             <Text variant="strong" tone="destructive">
               {failure.message}
             </Text>
             {failure.detail ? (
               <Caption numberOfLines={6}>{failure.detail}</Caption>
             ) : null}
-          </Column>
+          </Alert>
           {failure.retry && (
             <Button label="Retry" variant="outline" onPress={failure.retry} />
           )}

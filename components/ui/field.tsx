@@ -1,6 +1,7 @@
 import type { ZodType } from "zod";
 
 import { durationEcho } from "@/lib/input/typed";
+import { Alert } from "./alert";
 import { Chip } from "./chip";
 import { Input, type InputProps } from "./input";
 import { Column, Row } from "./stack";
@@ -21,7 +22,7 @@ export function Field({ echo, echoTestID, offer, ...input }: FieldProps) {
         {input.label}
       </Text>
       <Input {...input} />
-      <FieldError message={input.error} />
+      <FieldError message={input.error} label={input.label} />
       {!input.error && echo !== undefined && (
         <Caption testID={echoTestID} style={{ minHeight: 19 }}>
           {echo}
@@ -37,12 +38,20 @@ export function Field({ echo, echoTestID, offer, ...input }: FieldProps) {
   );
 }
 
-export function FieldError({ message }: { message: string | undefined }) {
+type FieldErrorProps = {
+  message: string | undefined;
+  /** Tells a listener which field it is. */
+  label?: string;
+};
+
+export function FieldError({ message, label }: FieldErrorProps) {
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="small" tone="destructive">
-      {message}
-    </Text>
+    <Alert text={label ? `${label}: ${message}` : message}>
+      <Text variant="small" tone="destructive">
+        {message}
+      </Text>
+    </Alert>
   );
 }
 

@@ -19,10 +19,12 @@ export function Input({
   error,
   focusRequest,
   variant = "text",
+  inputMode = variant === "duration" ? "decimal" : undefined,
   style,
   ...props
 }: InputProps) {
   const colors = useColors();
+  const isNumberPad = inputMode === "decimal" || inputMode === "numeric";
   const input = useRef<TextInput>(null);
   useEffect(() => {
     if (focusRequest) input.current?.focus();
@@ -35,7 +37,9 @@ export function Input({
       aria-invalid={error !== undefined}
       autoComplete="off"
       onChange={forgetPress}
-      inputMode={variant === "duration" ? "decimal" : undefined}
+      inputMode={inputMode}
+      // An iOS number pad gets a key that closes it only when one is named.
+      enterKeyHint={isNumberPad ? "done" : undefined}
       placeholderTextColor={colors.onMuted}
       style={[
         styles.input,

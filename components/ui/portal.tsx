@@ -1,15 +1,47 @@
-import { createContext, useId, type ReactNode } from "react";
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  type ReactNode,
+} from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import { PortalHost } from "@rn-primitives/portal";
 
-/** Names the nearest host. A modal needs its own: the root's is behind it. */
-export const PortalHostContext = createContext<string | undefined>(undefined);
+type Host = { name: string; countDialogs(update: (n: number) => number): void };
+
+/** The nearest host. A modal needs its own: the root's is behind it. */
+const HostContext = createContext<Host | undefined>(undefined);
 
 export function WithPortalHost({ children }: { children: ReactNode }) {
   const name = useId();
+  const [dialogs, countDialogs] = useState(0);
+  const [host] = useState({ name, countDialogs });
   return (
-    <PortalHostContext value={name}>
-      {children}
+    <HostContext value={host}>
+      <View
+        style={styles.fill}
+        // Hiding a flattened view would move its children to a new parent.
+        collapsable={false}
+        // The web's dialog hides the rest of the page by itself.
+        aria-hidden={dialogs > 0 && Platform.OS !== "web"}
+      >
+        {children}
+      </View>
       <PortalHost name={name} />
-    </PortalHostContext>
+    </HostContext>
   );
 }
+
+/** Names a dialog's host, and hides all behind it from a screen reader. */
+export function useDialogHost(): string | undefined {
+  const host = useContext(HostContext);
+  useEffect(() => {
+    host?.countDialogs((count) => count + 1);
+    return () => host?.countDialogs((count) => count - 1);
+  }, [host]);
+  return host?.name;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

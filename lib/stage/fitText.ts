@@ -7,6 +7,10 @@ export const LINE_HEIGHT = 1.2;
 
 /** Every glyph of IBM Plex Mono is this many ems wide. */
 const MONO_EMS = 0.6;
+/** Its ascent and descent together, in ems. */
+export const MONO_LINE_HEIGHT = 1.3;
+/** Android rounds a font size up to a whole pixel, and then each glyph's width. */
+const ROUNDING_SLACK = 2;
 
 const GLYPH_EMS: [RegExp, number][] = [
   [/[ijlI.,:;'’!·|]/, 0.32],
@@ -63,5 +67,6 @@ export function fitText(text: string, box: TextBox) {
 export function fitDigits(characters: number, width: number, maxSize: number) {
   // Browsers may round each glyph's width up to a whole pixel.
   const glyphWidth = Math.floor(width / characters);
-  return Math.floor(Math.min(maxSize, glyphWidth / MONO_EMS));
+  const largest = Math.max(1, glyphWidth / MONO_EMS - ROUNDING_SLACK);
+  return Math.floor(Math.min(maxSize, largest));
 }
