@@ -30,7 +30,7 @@ test("acceptance check 11: a backup with one byte changed is refused", async ({
   await expect(app.text("A backup file was last made")).toBeVisible();
   await app.pickBackup(text.replace('"targetSec":240', '"targetSec":241'));
   await expect(app.alerts()).toContainText(
-    `${REFUSAL}The checksum does not match`,
+    `${REFUSAL}The file has changed since it was made`,
   );
   expect(JSON.parse(await createBackup(app)).payload).toEqual(
     JSON.parse(text).payload,
@@ -183,7 +183,9 @@ test("an oversized file is refused unread", async ({ app, page }, testInfo) => {
   writeFileSync(path, "");
   truncateSync(path, 129 * 2 ** 20);
   await app.open("/settings");
-  await page.evaluate("Blob.prototype.text = window.FileReader = undefined");
+  await page.evaluate(
+    "Blob.prototype.arrayBuffer = window.FileReader = undefined",
+  );
   const choosing = page.waitForEvent("filechooser");
   await app.press("Restore from file");
   await (await choosing).setFiles(path);

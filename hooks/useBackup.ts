@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { getSettings, saveSetting } from "@/db/settings";
 import { safetyBackupsIn } from "@/lib/backup/safetyNames";
 import { messageOf, Refusal } from "@/lib/errors";
@@ -16,11 +18,12 @@ export const loadBackups = () => import("@/jobs/backups");
 export function useCreateBackup() {
   const { database } = useServices();
   const lastBackupAt = useQuery(getSettings).data?.lastBackupAt;
+  const [step, setStep] = useState("");
   const create = useAction("The backup could not be made.", async () => {
-    const { createBackup } = await loadBackups();
+    setStep("Making the backup…");
+    const { shareBackup } = await loadBackups();
     const nowMs = clock.read().wallMs;
-    const text = await createBackup(database, nowMs);
-    await shareFile(datedFile("backup", "json", text, nowMs));
+    await shareBackup(database, nowMs, setStep);
     await database
       .write((sql) => saveSetting(sql, "lastBackupAt", toIso(nowMs)))
       .catch((error) => {
@@ -30,7 +33,7 @@ export function useCreateBackup() {
         );
       });
   });
-  return { ...create, lastBackupAt };
+  return { ...create, step, lastBackupAt };
 }
 
 const listSafetyBackups = async () =>
@@ -45,7 +48,9 @@ export const useSafetyBackups = (isInSight: boolean) =>
 
 export function useShareSafetyBackup({ name, savedAtMs }: SafetyBackup) {
   return useAction("The safety backup could not be shared.", async () => {
-    const text = await safetyFolder.read(name);
-    await shareFile(datedFile("safety-backup", "json", text, savedAtMs));
+    const file = await safetyFolder.read(name);
+    await shareFile(
+      datedFile("safety-backup", "json", file.pieces(), savedAtMs),
+    );
   });
 }

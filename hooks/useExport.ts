@@ -1,18 +1,20 @@
+import { useState } from "react";
+
 import type { ExportFormat, ExportKind } from "@/lib/export/kinds";
-import { datedFile } from "@/lib/files";
 import { clock } from "@/platform/clock";
-import { shareFile } from "@/platform/files";
 import { useAction } from "./useAction";
 import { useServices } from "./useServices";
 
 // Loaded on first use, to keep it off the launch path.
-const loadExports = () => import("@/db/exports");
+const loadExports = () => import("@/jobs/exports");
 
 export function useExport(kind: ExportKind, format: ExportFormat) {
   const { database } = useServices();
-  return useAction("The export could not be made.", async () => {
-    const { exportText } = await loadExports();
-    const text = await database.read((sql) => exportText(sql, kind, format));
-    await shareFile(datedFile(kind, format, text, clock.read().wallMs));
+  const [step, setStep] = useState("");
+  const share = useAction("The export could not be made.", async () => {
+    setStep("Making the file…");
+    const { shareExport } = await loadExports();
+    await shareExport(database, kind, format, clock.read().wallMs, setStep);
   });
+  return { ...share, step };
 }

@@ -3,8 +3,9 @@ import { useEffect, useEffectEvent, useState } from "react";
 import type { RestoreMode, RestoreSource } from "@/jobs/backups";
 import type { RestorePreview } from "@/lib/backup/preview";
 import { UnknownOutcome } from "@/lib/errors";
+import type { IncomingFile } from "@/lib/files";
 import { clock } from "@/platform/clock";
-import { pickTextFile } from "@/platform/files";
+import { pickFile } from "@/platform/files";
 import { safetyFolder } from "@/platform/safetyFolder";
 import { useAction } from "./useAction";
 import { loadBackups } from "./useBackup";
@@ -16,32 +17,29 @@ export type Inspection = { source: RestoreSource; preview: RestorePreview };
 export function useInspection() {
   const { database } = useServices();
   const [inspection, setInspection] = useState<Inspection | null>(null);
-  const [isChecking, setIsChecking] = useState(false);
+  const [step, setStep] = useState<string | null>(null);
 
-  async function onPicked(bytes: number) {
-    setIsChecking(true);
-    (await loadBackups()).checkBackupSize(bytes);
-  }
-
-  async function inspect(safetyName: string | null) {
-    setIsChecking(safetyName !== null);
-    const text = await (safetyName === null
-      ? pickTextFile(onPicked)
-      : safetyFolder.read(safetyName));
-    if (text === null) return;
+  async function inspect(file: IncomingFile, safetyName: string | null) {
+    setStep("Checking the backup…");
     const { inspectBackup } = await loadBackups();
-    setInspection(await inspectBackup(database, text, safetyName));
+    setInspection(await inspectBackup(database, file, safetyName, setStep));
   }
 
   const open = useAction(
     "The backup could not be read.",
     (safetyName: string | null) =>
-      inspect(safetyName).finally(() => setIsChecking(false)),
+      (safetyName === null
+        ? pickFile((file) => inspect(file, null))
+        : safetyFolder
+            .read(safetyName)
+            .then((file) => inspect(file, safetyName))
+      ).finally(() => setStep(null)),
   );
 
   return {
     inspection,
-    isChecking,
+    isChecking: step !== null,
+    step: step ?? "",
     failure: open.failure,
     dismiss: open.dismiss,
     openFile: () => open.run(null),

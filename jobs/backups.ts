@@ -1,86 +1,57 @@
-import { LIMITS } from "@/constants/limits";
 import type { Database, Sql } from "@/db/database";
 import { deleteAllRecords, getPayload, putPayload } from "@/db/payload";
-import { countsOf } from "@/lib/backup/counts";
-import {
-  checkBackupSize,
-  serializeBackup,
-  SIZE_LIMIT_WORDS,
-} from "@/lib/backup/format";
 import { isEmpty, planMerge } from "@/lib/backup/merge";
 import { previewRestore } from "@/lib/backup/preview";
-import { namesToPrune, nextSafetyName } from "@/lib/backup/safetyNames";
 import { verifyBackup, type Backup } from "@/lib/backup/verify";
-import { messageOf, Refusal, UnknownOutcome } from "@/lib/errors";
+import { backupPieces } from "@/lib/backup/write";
+import { UnknownOutcome } from "@/lib/errors";
+import { datedFile, type IncomingFile } from "@/lib/files";
 import { toIso } from "@/lib/format";
-import type { Payload } from "@/lib/records/payload";
+import { between } from "@/lib/pace";
+import { shareFile } from "@/platform/files";
 import { safetyFolder } from "@/platform/safetyFolder";
-import { sha256 } from "@/platform/sha256";
-
-export { checkBackupSize };
+import { startSha256 } from "@/platform/sha256";
+import { beginStep, type OnProgress } from "./progress";
+import { pruneSafetyBackups, writeSafetyBackup } from "./safetyBackups";
 
 export type RestoreMode = "merge" | "replace";
 
 /** `safetyName` is set when the backup is one of the safety backups. */
 export type RestoreSource = Backup & { safetyName: string | null };
 
-/** Runs restore's checks on a file that this app has just made. */
-async function checkOwnFile(text: string) {
-  if (new TextEncoder().encode(text).length > LIMITS.backupBytes) {
-    throw new Refusal(
-      `A backup of your data would be over the limit of ${SIZE_LIMIT_WORDS}.`,
-      "Export your history, then delete some old performances.",
-    );
-  }
-  await verifyBackup(text, sha256).catch((error: Refusal) => {
-    throw new Error(`The backup failed its own check. ${error.detail}`);
-  });
-}
-
-export async function createBackup(database: Database, nowMs: number) {
-  const payload = await database.read(getPayload);
-  const text = await serializeBackup(payload, toIso(nowMs), sha256);
-  await checkOwnFile(text);
-  return text;
+export async function shareBackup(
+  database: Database,
+  nowMs: number,
+  onProgress: OnProgress,
+) {
+  const pace = beginStep("Making the backup", onProgress);
+  const payload = await database.read((sql) =>
+    getPayload(sql, between(0, 0.5, pace)),
+  );
+  const pieces = backupPieces(
+    payload,
+    toIso(nowMs),
+    startSha256,
+    between(0.5, 1, pace),
+  );
+  await shareFile(datedFile("backup", "json", pieces, nowMs));
 }
 
 export async function inspectBackup(
   database: Database,
-  text: string,
+  file: IncomingFile,
   safetyName: string | null,
+  onProgress: OnProgress,
 ) {
-  const source: RestoreSource = {
-    ...(await verifyBackup(text, sha256)),
-    safetyName,
-  };
-  const preview = previewRestore(
-    await database.read(getPayload),
-    source.payload,
+  const backup = await verifyBackup(
+    file,
+    startSha256,
+    beginStep("Checking the backup", onProgress),
   );
-  return { source, preview };
-}
-
-async function writeSafetyBackup(payload: Payload, nowMs: number) {
-  const name = nextSafetyName(await safetyFolder.list(), countsOf(payload));
-  try {
-    await safetyFolder.write(
-      name,
-      await serializeBackup(payload, toIso(nowMs), sha256),
-    );
-    await checkOwnFile(await safetyFolder.read(name));
-    return name;
-  } catch (error) {
-    await safetyFolder.remove(name).catch(() => {});
-    throw new Error(
-      `The safety backup could not be written. ${messageOf(error)}`,
-    );
-  }
-}
-
-async function pruneSafetyBackups(spared: string | null) {
-  for (const name of namesToPrune(await safetyFolder.list(), spared)) {
-    await safetyFolder.remove(name);
-  }
+  const pace = beginStep("Comparing it with your data", onProgress);
+  const local = await database.read((sql) => getPayload(sql, pace));
+  const source: RestoreSource = { ...backup, safetyName };
+  return { source, preview: previewRestore(local, source.payload) };
 }
 
 /**
@@ -92,23 +63,25 @@ export async function restoreBackup(
   { payload, safetyName }: RestoreSource,
   mode: RestoreMode,
   nowMs: number,
-  onProgress: (step: string) => void,
+  onProgress: OnProgress,
 ) {
   let written: string | undefined;
 
   async function restore(sql: Sql) {
-    onProgress("Reading your data…");
-    const local = await getPayload(sql);
+    const local = await getPayload(
+      sql,
+      beginStep("Reading your data", onProgress),
+    );
     const changes = mode === "merge" ? planMerge(local, payload) : payload;
     if (mode === "merge" && isEmpty(changes)) return false;
     // A copy of nothing must not push out a safety backup that holds something.
     if (mode === "merge" || !isEmpty(local)) {
-      onProgress("Writing a safety backup…");
-      written = await writeSafetyBackup(local, nowMs);
+      const pace = beginStep("Writing a safety backup", onProgress);
+      written = await writeSafetyBackup(local, nowMs, pace);
     }
-    onProgress("Restoring…");
+    const pace = beginStep("Restoring", onProgress);
     if (mode === "replace") await deleteAllRecords(sql);
-    await putPayload(sql, changes);
+    await putPayload(sql, changes, pace);
     return true;
   }
 

@@ -4,21 +4,49 @@ const MIME_TYPES = {
   csv: "text/csv",
   txt: "text/plain",
   json: "application/json",
+  db: "application/octet-stream",
 };
 
 type Extension = keyof typeof MIME_TYPES;
 
-export type TextFile = { name: string; mimeType: string; text: string };
+/** Files move in pieces: on Android each passes through the small Java heap. */
+export const PIECE_BYTES = 256 * 1024;
+
+export type Pieces<Piece = Uint8Array> = Iterable<Piece> | AsyncIterable<Piece>;
+
+export type IncomingFile = { size: number; pieces(): Pieces };
+
+export type OutgoingFile = { name: string; mimeType: string; pieces: Pieces };
+
+export function* piecesOf(bytes: Uint8Array, size = PIECE_BYTES) {
+  for (let from = 0; from < bytes.length; from += size) {
+    yield bytes.slice(from, from + size);
+  }
+}
+
+const PREFIX = "setlist-";
 
 export function datedFile(
   subject: string,
   extension: Extension,
-  text: string,
+  pieces: Pieces,
   nowMs: number,
-): TextFile {
+): OutgoingFile {
   return {
-    name: `setlist-${subject}-${dayjs(nowMs).format("YYYY-MM-DD-HHmm")}.${extension}`,
+    name: `${PREFIX}${subject}-${dayjs(nowMs).format("YYYY-MM-DD-HHmm")}.${extension}`,
     mimeType: MIME_TYPES[extension],
-    text,
+    pieces,
   };
+}
+
+const SHARE_GRACE_MS = 24 * 3_600_000;
+
+/**
+ * Whether a file was shared so long ago that nothing still reads it. Android's
+ * share sheet closes first, and a mail or upload may take the file much later.
+ */
+export function isSpentShare(name: string, savedAtMs: number, nowMs: number) {
+  return (
+    name.startsWith(PREFIX) && Math.abs(nowMs - savedAtMs) > SHARE_GRACE_MS
+  );
 }

@@ -1,5 +1,8 @@
 import { Directory, File, Paths } from "expo-file-system";
 
+import type { IncomingFile, Pieces } from "@/lib/files";
+import { readInPieces, writeInPieces } from "./filePieces";
+
 type StoredFile = { name: string; savedAtMs: number };
 
 /** plugins/withoutICloudBackup.js keeps this folder out of iCloud by its name. */
@@ -14,13 +17,14 @@ export const safetyFolder = {
       .map((file) => ({ name: file.name, savedAtMs: file.lastModified ?? 0 }));
   },
 
-  read: (name: string): Promise<string> => new File(folder(), name).text(),
+  read: async (name: string): Promise<IncomingFile> =>
+    readInPieces(new File(folder(), name)),
 
-  async write(name: string, text: string): Promise<void> {
+  async write(name: string, pieces: Pieces): Promise<void> {
     folder().create({ idempotent: true });
     // A kill in the middle must not leave half a file under the real name.
     const draft = new File(folder(), "draft");
-    draft.write(text);
+    await writeInPieces(draft, pieces);
     await draft.move(new File(folder(), name));
   },
 

@@ -1,3 +1,4 @@
+import { readInPieces } from "./blobPieces";
 import type { safetyFolder as phoneFolder } from "./safetyFolder";
 
 async function folder() {
@@ -19,14 +20,21 @@ export const safetyFolder: typeof phoneFolder = {
 
   async read(name) {
     const handle = await (await folder()).getFileHandle(name);
-    return (await handle.getFile()).text();
+    return readInPieces(await handle.getFile());
   },
 
-  async write(name, text) {
+  async write(name, pieces) {
     const handle = await (await folder()).getFileHandle(name, { create: true });
     const stream = await handle.createWritable();
-    await stream.write(text);
-    await stream.close();
+    try {
+      for await (const piece of pieces)
+        await stream.write(piece as BufferSource);
+      await stream.close();
+    } catch (error) {
+      // An open stream would keep the file from being removed.
+      await stream.abort().catch(() => {});
+      throw error;
+    }
   },
 
   remove: async (name) => (await folder()).removeEntry(name),

@@ -1,9 +1,8 @@
 import { createHash } from "react-native-quick-crypto";
 
-import type { Sha256 } from "@/lib/backup/format";
+import type { StartSha256 } from "@/lib/backup/format";
 
-export const sha256: Sha256 = async (parts) => {
+export const startSha256: StartSha256 = () => {
   const hash = createHash("sha256");
-  for (const part of parts) hash.update(part);
-  return hash.digest("hex");
+  return { update: (part) => hash.update(part), hex: () => hash.digest("hex") };
 };

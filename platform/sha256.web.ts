@@ -1,10 +1,16 @@
-import type { Sha256 } from "@/lib/backup/format";
+// WebCrypto cannot hash in pieces.
+import { sha256 } from "@noble/hashes/sha2.js";
+import { bytesToHex } from "@noble/hashes/utils.js";
 
-export const sha256: Sha256 = async (parts) => {
-  // WebCrypto cannot hash in pieces.
-  const bytes = new TextEncoder().encode([...parts].join(""));
-  const digest = new Uint8Array(await crypto.subtle.digest("SHA-256", bytes));
-  return Array.from(digest, (byte) => byte.toString(16).padStart(2, "0")).join(
-    "",
-  );
+import type { StartSha256 } from "@/lib/backup/format";
+
+const encoder = new TextEncoder();
+
+export const startSha256: StartSha256 = () => {
+  const hash = sha256.create();
+  return {
+    update: (part) =>
+      hash.update(typeof part === "string" ? encoder.encode(part) : part),
+    hex: () => bytesToHex(hash.digest()),
+  };
 };

@@ -45,8 +45,8 @@ export function BackupSection() {
         disabled={isDisabled}
         onPress={inspector.openFile}
       />
-      {backup.isBusy && <ProgressLine step="Making the backup…" />}
-      {isChecking && <ProgressLine step="Checking the backup…" />}
+      {backup.isBusy && <ProgressLine step={backup.step} />}
+      {isChecking && <ProgressLine step={inspector.step} />}
       <FailureNotice failure={backup.failure} isInset={false} />
       <FailureNotice failure={inspector.failure} isInset={false} />
       {inspection ? (

@@ -24,7 +24,7 @@ const FORMATS = [
 export function ExportSection() {
   const [kind, setKind] = useState<ExportKind>("songs");
   const [format, setFormat] = useState<ExportFormat>("csv");
-  const { run, isBusy, failure, dismiss } = useExport(kind, format);
+  const { run, isBusy, step, failure, dismiss } = useExport(kind, format);
   useDismissal(dismiss, useIsFocused(), `${kind} ${format}`);
   return (
     <Section title="Export">
@@ -46,7 +46,7 @@ export function ExportSection() {
         disabled={isBusy}
         onPress={() => run()}
       />
-      {isBusy && <ProgressLine step="Making the file…" />}
+      {isBusy && <ProgressLine step={step} />}
       <FailureNotice failure={failure} isInset={false} />
     </Section>
   );

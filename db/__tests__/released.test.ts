@@ -7,7 +7,8 @@ import Sqlite from "better-sqlite3";
 
 import { getPayload } from "@/db/payload";
 import { verifyBackup } from "@/lib/backup/verify";
-import { sha256 } from "@/platform/sha256";
+import { startSha256 } from "@/platform/sha256";
+import { incoming } from "@/test/incomingFile";
 import { openTestDatabase } from "@/test/sqlite";
 
 const schemaOf = (raw) =>
@@ -18,7 +19,9 @@ const schemaOf = (raw) =>
 test.each(["1.0.0"])("what %s stored opens whole", async (release) => {
   const text = readFileSync(`test/released/${release}.json`, "utf8");
   const stored = JSON.parse(text).payload;
-  expect((await verifyBackup(text, sha256)).payload).toMatchObject(stored);
+  expect(
+    (await verifyBackup(incoming(text), startSha256)).payload,
+  ).toMatchObject(stored);
 
   const folder = mkdtempSync(join(tmpdir(), "setlist-"));
   copyFileSync(`test/released/${release}.db`, join(folder, "copy.db"));

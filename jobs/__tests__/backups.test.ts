@@ -1,3 +1,4 @@
+import { shareAsync } from "expo-sharing";
 import fc from "fast-check";
 
 import { addCorrection, listPerformances } from "@/db/history";
@@ -5,14 +6,15 @@ import { getPayload, putPayload } from "@/db/payload";
 import { saveSetlist } from "@/db/setlists";
 import { saveSetting } from "@/db/settings";
 import { deleteSong, saveSong } from "@/db/songs";
-import { createBackup, inspectBackup, restoreBackup } from "@/jobs/backups";
+import { inspectBackup, restoreBackup, shareBackup } from "@/jobs/backups";
 import { safetyBackupsIn } from "@/lib/backup/safetyNames";
 import { UnknownOutcome } from "@/lib/errors";
 import { safetyFolder } from "@/platform/safetyFolder";
 import { backupText } from "@/test/backupFiles";
-import { File, files } from "@/test/fakeFileSystem";
+import { FileHandle, files, writtenAtMs } from "@/test/fakeFileSystem";
 import { Generator } from "@/test/generate";
 import { anyDeeds, live } from "@/test/histories";
+import { incoming } from "@/test/incomingFile";
 import { Phone } from "@/test/phone";
 import { NOW, setDraft, songDraft } from "@/test/records";
 import { dump } from "@/test/sqlite";
@@ -33,17 +35,22 @@ async function phoneWith(payload) {
   return phone;
 }
 
-const backUp = (phone) => createBackup(phone.database, NOW);
+async function backUp(phone) {
+  await shareBackup(phone.database, NOW, () => {});
+  return files.get(shareAsync.mock.lastCall[0]).toString();
+}
+
 const dataOf = (phone) => phone.database.read(getPayload);
 const safetyBackups = async () => safetyBackupsIn(await safetyFolder.list());
 const safetyNumbers = async () =>
   (await safetyBackups()).map(({ number }) => number).reverse();
 
-async function restore(phone, text, mode, safetyName = null) {
+async function restore(phone, file, mode, safetyName = null) {
   const { source, preview } = await inspectBackup(
     phone.database,
-    text,
+    typeof file === "string" ? incoming(file) : file,
     safetyName,
+    () => {},
   );
   await restoreBackup(phone.database, source, mode, NOW, () => {});
   return preview;
@@ -203,8 +210,9 @@ test.each(["merge", "replace"])(
     const before = dump(phone.raw);
     const { source } = await inspectBackup(
       phone.database,
-      backupText(generated(2)),
+      incoming(backupText(generated(2))),
       null,
+      () => {},
     );
     let index = 0;
     for (; ; index++) {
@@ -226,13 +234,13 @@ test.each([
   [
     "cannot be written",
     () =>
-      jest.spyOn(File.prototype, "write").mockImplementation(() => {
+      jest.spyOn(FileHandle.prototype, "writeBytes").mockImplementation(() => {
         throw new Error("No space");
       }),
   ],
   [
     "reads back short",
-    () => jest.spyOn(safetyFolder, "read").mockResolvedValue("{"),
+    () => jest.spyOn(safetyFolder, "read").mockResolvedValue(incoming("{")),
   ],
 ])("Replace stops if the safety backup %s", async (_, spoil) => {
   const phone = await phoneWith(generated(1));
@@ -241,6 +249,7 @@ test.each([
   await expect(
     restore(phone, backupText(generated(2)), "replace"),
   ).rejects.toThrow("safety backup");
+  expect(files.size).toBe(0);
   expect(dump(phone.raw)).toEqual(before);
   expect(await safetyNumbers()).toEqual([]);
 });
@@ -316,4 +325,42 @@ test("the preview names a song that Merge brings back without its place", async 
     { title: "Gone", setName: "Friday" },
   ]);
   expect(phone.rows("SELECT songId FROM entries")).toEqual([["Kept"]]);
+});
+
+test("large backups and safety backups are written and read in pieces", async () => {
+  const size = { songs: 600, sets: 210, performances: 210 };
+  const phone = await phoneWith(new Generator(1, NOW).payload(size));
+  const before = dump(phone.raw);
+  expect((await backUp(phone)).length).toBeGreaterThan(2 ** 21);
+  await restore(phone, backupText(generated(2)), "replace");
+  const [{ name }] = await safetyBackups();
+  await restore(phone, await safetyFolder.read(name), "replace", name);
+  expect(dump(phone.raw)).toEqual(before);
+});
+
+test("a shared file is cleared once no share can still be reading it", async () => {
+  const hoursOld = {
+    "setlist-backup-a.json": 25,
+    "setlist-songs-b.csv": 23,
+    "font.ttf": 99,
+  };
+  for (const [name, hours] of Object.entries(hoursOld)) {
+    files.set(`file:///cache/${name}`, "");
+    writtenAtMs.set(`file:///cache/${name}`, Date.now() - hours * 3_600_000);
+  }
+  await backUp(await phoneWith());
+  expect([...files.keys()]).toEqual([
+    "file:///cache/setlist-songs-b.csv",
+    "file:///cache/font.ttf",
+    shareAsync.mock.lastCall[0],
+  ]);
+});
+
+test("data that restore would refuse is not handed out as a backup", async () => {
+  const payload = generated(1);
+  payload.perfEntries[0].actualSec += 1;
+  await expect(backUp(await phoneWith(payload))).rejects.toThrow(
+    "failed the backup’s check",
+  );
+  expect(files.size).toBe(0);
 });

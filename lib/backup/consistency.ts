@@ -1,70 +1,69 @@
-// What no one record's schema can see. Each check throws, naming the cause.
+// What no one record's schema can see. Each check throws a `Flaw`.
 import { LIMITS } from "@/constants/limits";
 import { groupBy, indexById, sumBy } from "@/lib/collections";
-import { messageOf } from "@/lib/errors";
 import { RECORD_KINDS, type Payload } from "@/lib/records/payload";
 import type { Trail } from "@/lib/records/performance";
+import { shorten } from "@/lib/text";
 import { replay } from "@/lib/timer/fold";
+import { Flaw } from "./flaw";
+
+function quoted(name = "") {
+  const short = shorten(name, 30);
+  return `“${short}${short === name ? "" : "…"}”`;
+}
 
 function checkIdsAreUnique(payload: Payload) {
   for (const kind of RECORD_KINDS) {
-    const seen = new Set<string>();
-    for (const { id } of payload[kind]) {
-      if (seen.has(id))
-        throw new Error(`In ${kind}: the id ${id} is repeated.`);
-      seen.add(id);
-    }
-  }
-}
-
-function checkReferences<T extends { id: string }>(
-  name: string,
-  records: T[],
-  isResolved: (record: T) => boolean,
-) {
-  const dangling = records.find((record) => !isResolved(record));
-  if (dangling) {
-    throw new Error(`The ${name} ${dangling.id} refers to a missing record.`);
+    const ids = payload[kind].map(({ id }) => id);
+    if (new Set(ids).size < ids.length)
+      throw new Flaw("A record is listed twice");
   }
 }
 
 function checkSets({ songs, setlists, entries }: Payload) {
   const [songsById, setsById] = [indexById(songs), indexById(setlists)];
-  checkReferences(
-    "set entry",
-    entries,
+  const isWhole = entries.every(
     ({ setId, songId }) =>
       setsById.has(setId) && (songId === null || songsById.has(songId)),
   );
+  if (!isWhole) throw new Flaw("A set or one of its songs is missing");
   for (const [setId, list] of groupBy(entries, (entry) => entry.setId)) {
-    const name = `The set “${setsById.get(setId)?.name}”`;
+    const name = `The set ${quoted(setsById.get(setId)?.name)}`;
     if (list.length > LIMITS.entriesPerSet) {
-      throw new Error(`${name} has over ${LIMITS.entriesPerSet} entries.`);
+      throw new Flaw(`${name} has over ${LIMITS.entriesPerSet} entries`);
     }
     if (new Set(list.map((entry) => entry.position)).size < list.length) {
-      throw new Error(`${name} has two entries in one position.`);
+      throw new Flaw(`${name} has two entries in one position`);
     }
   }
 }
 
-function checkTrail({ performance, entries, events }: Trail) {
-  if (performance.status === "running" || performance.endedAt === null) {
-    throw new Error("It has not ended.");
-  }
-  const { state, results } = replay(entries, events);
-  const plannedSec = sumBy(entries, (entry) => entry.plannedSec);
-  const replaysToItsRows =
-    state.phase === performance.status &&
-    plannedSec === performance.plannedTotalSec &&
-    entries.every(
-      (entry, position) =>
-        entry.position === position &&
-        entry.outcome === (results[position]?.outcome ?? "not_reached") &&
-        entry.actualSec === (results[position]?.actualSec ?? null),
+function replaysToItsRows({ performance, entries, events }: Trail) {
+  try {
+    const { state, results } = replay(entries, events);
+    const plannedSec = sumBy(entries, (entry) => entry.plannedSec);
+    return (
+      state.phase === performance.status &&
+      plannedSec === performance.plannedTotalSec &&
+      entries.every(
+        (entry, position) =>
+          entry.position === position &&
+          entry.outcome === (results[position]?.outcome ?? "not_reached") &&
+          entry.actualSec === (results[position]?.actualSec ?? null),
+      )
     );
-  if (!replaysToItsRows) {
-    throw new Error("Its event trail does not replay to its entries.");
+  } catch {
+    return false;
   }
+}
+
+function checkTrail(trail: Trail) {
+  const { setName, status, endedAt } = trail.performance;
+  const name = `A performance of ${quoted(setName)}`;
+  if (status === "running" || endedAt === null)
+    throw new Flaw(`${name} has not ended`);
+  if (!replaysToItsRows(trail))
+    throw new Flaw(`${name} does not match its event trail`);
 }
 
 function checkHistory({
@@ -77,33 +76,24 @@ function checkHistory({
   const entriesById = indexById(perfEntries);
   const hasParent = (record: { performanceId: string }) =>
     performancesById.has(record.performanceId);
-  checkReferences("performance entry", perfEntries, hasParent);
-  checkReferences("event", events, hasParent);
-  checkReferences(
-    "correction",
-    corrections,
-    ({ perfEntryId, performanceId }) => {
+  const isWhole =
+    perfEntries.every(hasParent) &&
+    events.every(hasParent) &&
+    corrections.every(({ perfEntryId, performanceId }) => {
       const entry = entriesById.get(perfEntryId);
       return entry?.performanceId === performanceId && entry.actualSec !== null;
-    },
-  );
+    });
+  if (!isWhole) throw new Flaw("Part of a performance is missing");
 
   const entriesOf = groupBy(perfEntries, (entry) => entry.performanceId);
   const eventsOf = groupBy(events, (event) => event.performanceId);
   for (const performance of performances) {
-    const { id, setName } = performance;
-    try {
-      checkTrail({
-        performance,
-        entries:
-          entriesOf.get(id)?.sort((a, b) => a.position - b.position) ?? [],
-        events: eventsOf.get(id)?.sort((a, b) => a.seq - b.seq) ?? [],
-      });
-    } catch (error) {
-      throw new Error(
-        `The performance “${setName}” (${id}): ${messageOf(error)}`,
-      );
-    }
+    const { id } = performance;
+    checkTrail({
+      performance,
+      entries: entriesOf.get(id)?.sort((a, b) => a.position - b.position) ?? [],
+      events: eventsOf.get(id)?.sort((a, b) => a.seq - b.seq) ?? [],
+    });
   }
 }
 

@@ -1,4 +1,5 @@
-import type { Payload } from "@/lib/records/payload";
+import { sumBy } from "@/lib/collections";
+import type { Payload, RecordKind } from "@/lib/records/payload";
 import { countOf } from "@/lib/text";
 
 export type RecordCounts = {
@@ -18,3 +19,7 @@ export const countsInWords = ({ songs, sets, performances }: RecordCounts) => [
   countOf(sets, "set"),
   countOf(performances, "performance"),
 ];
+
+/** Of every kind together. */
+export const recordCount = (lists: Record<RecordKind, unknown[]>) =>
+  sumBy(Object.values(lists), (records) => records.length);

@@ -1,5 +1,6 @@
 import { indexById } from "@/lib/collections";
-import { RECORD_KINDS, type Payload } from "@/lib/records/payload";
+import type { Payload } from "@/lib/records/payload";
+import { recordCount } from "./counts";
 
 export type Identified = { id: string };
 
@@ -40,6 +41,4 @@ export function planMerge(local: Payload, incoming: Payload): Payload {
   };
 }
 
-export function isEmpty(payload: Payload): boolean {
-  return RECORD_KINDS.every((kind) => payload[kind].length === 0);
-}
+export const isEmpty = (payload: Payload) => recordCount(payload) === 0;

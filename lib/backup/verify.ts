@@ -1,88 +1,106 @@
+import { parseChunked } from "@discoveryjs/json-ext";
 import * as z from "zod";
 
-import { messageOf } from "@/lib/errors";
+import { LIMITS } from "@/constants/limits";
+import type { IncomingFile } from "@/lib/files";
+import { between, counting, unpaced, type Pace } from "@/lib/pace";
+import type { Payload } from "@/lib/records/payload";
+import { changed, damaged, Flaw, fromNewerApp } from "./flaw";
 import {
-  RECORD_KINDS,
-  RECORD_SCHEMAS,
-  type Payload,
-} from "@/lib/records/payload";
-import { checkConsistency } from "./consistency";
-import {
-  canonicalParts,
-  damaged,
+  checksumOf,
   envelopeSchema,
   FORMAT,
   sealOf,
+  SIZE_LIMIT_WORDS,
   VERSION,
-  type Sha256,
+  type StartSha256,
 } from "./format";
+import { checkRecords } from "./records";
 
 export type Backup = { createdAt: string; payload: Payload };
 
 const identitySchema = z.object({
   format: z.literal(FORMAT),
-  version: z.unknown(),
+  version: z.unknown().optional(),
 });
 
-function parse<T>(
-  schema: z.ZodType<T>,
-  value: unknown,
-  ...path: PropertyKey[]
-) {
-  const result = schema.safeParse(value);
-  if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  const place = [...path, ...(issue?.path ?? [])].join(".") || "the file";
-  throw new Error(`In ${place}: ${issue?.message}.`);
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text.replace(/^\uFEFF/, ""));
-  } catch {
-    throw new Error("The file is cut off, or is not UTF-8 JSON.");
+/** Never holds the file's text, which takes up to twice the room of its records. */
+async function readJson(file: IncomingFile, pace: Pace) {
+  const tick = counting(pace, file.size);
+  let readFailure: unknown;
+  async function* texts() {
+    // The parser's own decoder drops a U+FEFF at the start of any piece.
+    const decoder = new TextDecoder();
+    try {
+      for await (const piece of file.pieces()) {
+        yield decoder.decode(piece, { stream: true });
+        await tick(piece.length);
+      }
+    } catch (error) {
+      readFailure = error;
+    }
+    yield decoder.decode();
   }
-}
 
-async function verify(text: string, sha256: Sha256): Promise<Backup> {
-  const json = parseJson(text);
-  const identity = identitySchema.safeParse(json).data;
-  if (!identity) throw new Error("The file is not a backup from this app.");
-  if (identity.version !== VERSION) {
-    throw new Error(
-      `The file's version is ${JSON.stringify(identity.version)}, and this app reads version ${VERSION}. A newer app may read it.`,
+  // Only a finished value comes this way: the result may be a cut-off one.
+  let json: unknown;
+  await parseChunked(texts(), { onRootValue: (value) => (json = value) }).catch(
+    () => (json = undefined),
+  );
+  // A failing disk is not the file's fault.
+  if (readFailure) throw readFailure;
+  if (json === undefined) {
+    throw damaged(
+      "The file is cut off or is not a backup, so try another copy.",
     );
   }
-
-  const file = parse(envelopeSchema, json);
-  if ((await sha256(canonicalParts(file.payload))) !== file.sha256) {
-    throw new Error("The checksum does not match: the data has been changed.");
-  }
-  const seal = await sealOf(file.createdAt, file.sha256, sha256);
-  if ((file.seal ?? seal) !== seal) {
-    throw new Error("The seal does not match: the file has been changed.");
-  }
-
-  // In place, so that a large file's records are held once.
-  for (const kind of RECORD_KINDS) {
-    const records = file.payload[kind];
-    records.forEach((record, index) => {
-      records[index] = parse<unknown>(
-        RECORD_SCHEMAS[kind],
-        record,
-        kind,
-        index,
-      );
-    });
-  }
-  const payload = file.payload as Payload;
-  checkConsistency(payload);
-  return { createdAt: file.createdAt, payload };
+  return json;
 }
 
-/** Reads a backup file's text, or refuses it and names the cause. */
-export function verifyBackup(text: string, sha256: Sha256): Promise<Backup> {
-  return verify(text, sha256).catch((error) => {
-    throw damaged(messageOf(error));
-  });
+function openEnvelope(json: unknown) {
+  const identity = identitySchema.safeParse(json).data;
+  if (!identity) {
+    throw damaged("The file is not a backup from this app, so pick another.");
+  }
+  if (typeof identity.version === "number" && identity.version > VERSION)
+    throw fromNewerApp();
+  const { data, error } = envelopeSchema.safeParse(json);
+  if (data) return data;
+  throw error.issues.every(({ code }) => code === "unrecognized_keys")
+    ? fromNewerApp()
+    : changed();
+}
+
+/** Reads a backup file, or refuses it and says in one sentence what to do. */
+export async function verifyBackup(
+  file: IncomingFile,
+  startSha256: StartSha256,
+  pace = unpaced,
+): Promise<Backup> {
+  if (file.size > LIMITS.backupBytes) {
+    throw damaged(
+      `The file is over the limit of ${SIZE_LIMIT_WORDS}, so pick another.`,
+    );
+  }
+  const { createdAt, payload, ...stated } = openEnvelope(
+    await readJson(file, between(0, 0.3, pace)),
+  );
+  // Hashing fails on what no backup holds, such as lists nested without end.
+  const checksum = await checksumOf(
+    payload,
+    startSha256,
+    between(0.3, 0.75, pace),
+  ).catch(() => null);
+  const seal = sealOf(createdAt, stated.sha256, startSha256);
+  if (checksum !== stated.sha256 || (stated.seal ?? seal) !== seal)
+    throw changed();
+
+  const checked = await checkRecords(payload, between(0.75, 1, pace)).catch(
+    (error) => {
+      throw error instanceof Flaw
+        ? damaged(`${error.message}, so try another backup.`)
+        : error;
+    },
+  );
+  return { createdAt, payload: checked };
 }

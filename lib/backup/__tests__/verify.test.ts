@@ -1,10 +1,13 @@
-import { checkBackupSize, serializeBackup } from "@/lib/backup/format";
 import { verifyBackup } from "@/lib/backup/verify";
+import { backupPieces } from "@/lib/backup/write";
 import { toIso } from "@/lib/format";
-import { sha256 } from "@/platform/sha256";
+import { startSha256 } from "@/platform/sha256";
 import { backupText, checksumOf } from "@/test/backupFiles";
 import { Generator } from "@/test/generate";
+import { incoming } from "@/test/incomingFile";
 import { NOW } from "@/test/records";
+
+const NEWER = "A newer version of the app may read";
 
 function smallPayload() {
   const size = { songs: 1, sets: 1, performances: 1 };
@@ -26,15 +29,25 @@ function smallPayload() {
   return payload;
 }
 
-const ownFile = (payload = smallPayload()) =>
-  serializeBackup(payload, toIso(NOW), sha256);
+async function ownFile(payload = smallPayload()) {
+  const pieces = [];
+  for await (const piece of backupPieces(payload, toIso(NOW), startSha256))
+    pieces.push(piece);
+  return Buffer.concat(pieces).toString();
+}
 
-async function causeOfRefusal(text) {
-  const error = await verifyBackup(text, sha256).then(
+const verify = (text, pieceBytes) =>
+  verifyBackup(incoming(text, pieceBytes), startSha256);
+
+async function causeOfRefusal(text, pieceBytes) {
+  const error = await verify(text, pieceBytes).then(
     () => null,
     (refusal) => refusal,
   );
   expect(error?.message).toBe("Backup is damaged or not recognized");
+  // One short sentence, with none of the format's own words.
+  expect(error.detail).toMatch(/^[^.]{20,110}\.$/);
+  expect(error.detail).not.toMatch(/payload|JSON|checksum|stack|\bid\b/);
   return error.detail;
 }
 
@@ -66,8 +79,7 @@ test("no substitution of one byte gets a changed value through", async () => {
       const text = Buffer.from(bytes)
         .fill(substitute, index, index + 1)
         .toString();
-      if (await verifyBackup(text, sha256).catch(() => null))
-        accepted.push(text);
+      if (await verify(text, 512).catch(() => null)) accepted.push(text);
     }
   }
   expect(accepted.length).toBeGreaterThan(0);
@@ -94,7 +106,7 @@ test.each([
       ),
   ],
 ])("a file with %s reads alike", async (_, change) => {
-  const { payload } = await verifyBackup(change(await ownFile()), sha256);
+  const { payload } = await verify(change(await ownFile()));
   expect(payload).toEqual(smallPayload());
 });
 
@@ -103,42 +115,83 @@ test.each([
   ["cut off", (text) => text.slice(0, -20), "cut off"],
   ["foreign", () => '{"songs":[]}', "not a backup"],
   ["null", () => "null", "not a backup"],
+  ["newer", (text) => text.replace('"version":1', '"version":2'), NEWER],
+  ["edited", (text) => text.replace("Você", "Voce"), "has changed"],
   [
-    "newer",
-    (text) => text.replace('"version":1', '"version":2'),
-    "version is 2",
+    "redated",
+    (text) => text.replace("2027-01-09T21", "2027-01-09T22"),
+    "has changed",
   ],
-  ["edited", (text) => text.replace("Você", "Voce"), "checksum"],
-  ["redated", (text) => text.replace("2027-01-09T21", "2027-01-09T22"), "seal"],
-  ["extended", (text) => text.replace("{", '{"extra":1,'), "extra"],
-  ["short of a list", () => backupText({ songs: [] }), "setlists"],
+  ["extended", (text) => text.replace("{", '{"extra":1,'), NEWER],
+  [
+    "given a huge key",
+    (text) => text.replace("{", `{"${"k".repeat(2e6)}":1,`),
+    NEWER,
+  ],
+  [
+    "given another list",
+    () => backupText({ ...smallPayload(), gear: [] }),
+    NEWER,
+  ],
+  [
+    "nested without end",
+    (text) =>
+      text.replace('"songs":[', `$&${"[".repeat(1e5)}${"]".repeat(1e5)},`),
+    "has changed",
+  ],
+  ["followed by more", (text) => `${text} {}`, "cut off"],
+  ["short of a list", () => backupText({ songs: [] }), "has changed"],
 ])("a file that is %s is refused", async (_, change, cause) => {
   expect(await causeOfRefusal(change(await ownFile()))).toContain(cause);
 });
 
 test.each([
-  ["songs.0.bpm", (p) => (p.songs[0].bpm = 5)],
-  ["lyrics", (p) => (p.songs[0].lyrics = "")],
-  ["unreadable", (p) => (p.songs[0].title = "\0")],
-  ["break needs a duration", (p) => (p.entries[0].kind = "break")],
-  ["is repeated", (p) => p.songs.push(p.songs[0])],
+  ["A song has", (p) => (p.songs[0].bpm = 5)],
+  [NEWER, (p) => (p.songs[0].lyrics = "")],
+  [NEWER, (p) => (p.events[1].type = "encore")],
+  ["An event", (p) => delete p.events[1].type],
+  ["A song has", (p) => (p.songs[0].title = "\0")],
+  ["An entry of a set", (p) => (p.entries[0].kind = "break")],
+  ["listed twice", (p) => p.songs.push(p.songs[0])],
   ["one position", (p) => p.entries.push({ ...p.entries[0], id: "twin" })],
-  ["set entry", (p) => (p.songs = [])],
-  ["set entry", (p) => (p.setlists = [])],
-  ["performance entry", (p) => (p.performances = [])],
-  ["The correction c", (p) => (p.corrections[0].perfEntryId = "other")],
+  ["songs is missing", (p) => (p.songs = [])],
+  ["songs is missing", (p) => (p.setlists = [])],
+  ["Part of a performance", (p) => (p.performances = [])],
+  ["Part of a performance", (p) => (p.corrections[0].perfEntryId = "other")],
   ["has not ended", (p) => (p.performances[0].status = "running")],
-  ["does not replay", (p) => (p.perfEntries[0].actualSec += 1)],
-  ["does not replay", (p) => (p.performances[0].status = "aborted")],
-  ["does not replay", (p) => p.events.pop()],
-  ["cannot follow", (p) => p.events.splice(1, 1)],
+  ["does not match", (p) => (p.perfEntries[0].actualSec += 1)],
+  ["does not match", (p) => (p.performances[0].status = "aborted")],
+  ["does not match", (p) => p.events.pop()],
+  ["does not match", (p) => p.events.splice(1, 1)],
 ])("a good checksum does not excuse: %s", async (cause, spoil) => {
   const payload = smallPayload();
   spoil(payload);
   expect(await causeOfRefusal(backupText(payload))).toContain(cause);
 });
 
-test("the size limit is 128 MB", () => {
-  expect(() => checkBackupSize(128 * 2 ** 20)).not.toThrow();
-  expect(() => checkBackupSize(128 * 2 ** 20 + 1)).toThrow("damaged");
+test("a file reads alike wherever its pieces end, and is refused wherever it is cut", async () => {
+  const payload = smallPayload();
+  payload.songs[0].notes = '\uFEFFé\uFEFF "},{" \\ 🎸';
+  const bytes = Buffer.from(await ownFile(payload));
+  for (let size = 1; size < bytes.length; size++) {
+    expect((await verify(bytes, size)).payload).toEqual(payload);
+    expect(await causeOfRefusal(bytes.subarray(0, size), 100)).toContain(
+      "cut off",
+    );
+  }
+});
+
+test("the size limit is 128 MB, and a failing disk is not called damage", async () => {
+  const ofSize = (size) =>
+    verifyBackup(
+      {
+        size,
+        pieces() {
+          throw new Error("disk I/O error");
+        },
+      },
+      startSha256,
+    );
+  await expect(ofSize(128 * 2 ** 20)).rejects.toThrow("disk I/O error");
+  await expect(ofSize(128 * 2 ** 20 + 1)).rejects.toThrow("damaged");
 });

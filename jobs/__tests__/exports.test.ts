@@ -1,9 +1,12 @@
 import { parse } from "csv-parse/sync";
 
-import { exportText } from "@/db/exports";
 import { addCorrection } from "@/db/history";
+import { putPayload } from "@/db/payload";
 import { saveSetlist } from "@/db/setlists";
 import { saveSong } from "@/db/songs";
+import { exportText, shareExport } from "@/jobs/exports";
+import { files } from "@/test/fakeFileSystem";
+import { Generator } from "@/test/generate";
 import { Phone } from "@/test/phone";
 import { NOW, setDraft, songDraft } from "@/test/records";
 import { openTestDatabase } from "@/test/sqlite";
@@ -129,4 +132,17 @@ describe("after a gig", () => {
   ])("the text of %s", async (kind, part) => {
     expect(await exportText(sql, kind, "txt")).toContain(part);
   });
+});
+
+test("a long export is shared whole, in pieces", async () => {
+  const { database } = await openTestDatabase();
+  const size = { songs: 30, sets: 5, performances: 450 };
+  const payload = new Generator(1, NOW).payload(size, { setLength: 25 });
+  await database.write((sql) => putPayload(sql, payload));
+  await shareExport(database, "history", "csv", NOW, () => {});
+  const [bytes] = files.values();
+  expect(bytes.length).toBeGreaterThan(2 ** 20);
+  expect(parse(bytes, { bom: true, columns: true })).toHaveLength(
+    payload.perfEntries.length,
+  );
 });

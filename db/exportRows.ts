@@ -1,0 +1,50 @@
+import { groupBy } from "@/lib/collections";
+import type { Pace } from "@/lib/pace";
+import type { EffectiveEntry } from "@/lib/records/history";
+import type { PlannedEntry } from "@/lib/records/setlist";
+import type { Sql } from "./database";
+import { listPerformances } from "./history";
+import { countingRows, readInPages } from "./pages";
+import { getAllSetlists } from "./setlists";
+
+const NO_LIMIT = -1;
+
+function withEntries<Parent extends { id: string }, Entry>(
+  parents: Parent[],
+  entries: Entry[],
+  parentOf: (entry: Entry) => string,
+) {
+  const entriesOf = groupBy(entries, parentOf);
+  return parents.map((parent) => ({
+    ...parent,
+    entries: entriesOf.get(parent.id) ?? [],
+  }));
+}
+
+export async function getAllSets(sql: Sql, pace: Pace) {
+  const tick = await countingRows(sql, ["entries"], pace);
+  return withEntries(
+    await getAllSetlists(sql),
+    await readInPages<PlannedEntry>(
+      sql,
+      "plannedEntries",
+      ["setId", "position"],
+      tick,
+    ),
+    (entry) => entry.setId,
+  );
+}
+
+export async function getAllPerformances(sql: Sql, pace: Pace) {
+  const tick = await countingRows(sql, ["perfEntries"], pace);
+  return withEntries(
+    await listPerformances(sql, NO_LIMIT),
+    await readInPages<EffectiveEntry>(
+      sql,
+      "effectiveEntries",
+      ["performanceId", "position"],
+      tick,
+    ),
+    (entry) => entry.performanceId,
+  );
+}

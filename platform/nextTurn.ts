@@ -1,0 +1,3 @@
+/** Lets touches and drawing go first. */
+export const nextTurn = () =>
+  new Promise<void>((resolve) => setTimeout(resolve));
