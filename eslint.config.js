@@ -24,6 +24,13 @@ const ALSO_BANNED = {
   constants: ["react", ...DEVICE],
 };
 
+const KIT_ONLY = {
+  name: "react-native",
+  importNames: ["Pressable", "FlatList"],
+  allowTypeImports: true,
+  message: "Use the kit's, which guard against double taps and shared keys.",
+};
+
 const layerRules = LAYERS.map((layer, depth) => ({
   files: [`${layer}/**`],
   ignores: ["**/__tests__/**"],
@@ -32,6 +39,7 @@ const layerRules = LAYERS.map((layer, depth) => ({
     "no-restricted-imports": [
       "error",
       {
+        paths: layer === "components" ? [KIT_ONLY] : [],
         patterns: [
           {
             group: [

@@ -1,7 +1,9 @@
+import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { AppFrame } from "@/components/shell/appFrame";
 import { RootNavigator } from "@/components/shell/rootNavigator";
+import { clearSpentShares } from "@/platform/files";
 import { keepListsDrawing } from "@/platform/listScheduling";
 
 export const unstable_settings = { anchor: "(tabs)" };
@@ -9,6 +11,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 keepListsDrawing();
 
 export default function RootLayout() {
+  useEffect(clearSpentShares, []);
   return (
     <AppFrame>
       <GestureHandlerRootView>

@@ -1,86 +1,150 @@
+import { DamagedData, messageOf, Refusal, UnknownOutcome } from "@/lib/errors";
+import {
+  createCallWatch,
+  type Connection,
+  type Sql,
+  type WakeAfter,
+} from "./connection";
 import type { Statement } from "./statement";
 
-export type SqlValue = string | number | null;
-
-/** The part of expo-sqlite's connection that queries use. */
-export type Sql = {
-  execAsync(source: string): Promise<void>;
-  runAsync(source: string, params: SqlValue[]): Promise<unknown>;
-  getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
-  getFirstAsync<Row>(source: string, params: SqlValue[]): Promise<Row | null>;
-};
-
-export type Connection = Sql & { isInTransactionAsync(): Promise<boolean> };
+export type { Sql, SqlValue } from "./connection";
 
 type Job<T> = (sql: Sql) => Promise<T>;
 
+type Options = {
+  connect(): Promise<Connection>;
+  /** Readies each new connection. */
+  prepare: Job<void>;
+  wakeAfter: WakeAfter;
+};
+
+/** A quiet write changes nothing that a list shows, and tells no listener. */
+type WriteOptions = { isQuiet?: boolean };
+
 export type Database = ReturnType<typeof createDatabase>;
+
+/** SQLite's words for SQLITE_CORRUPT and SQLITE_NOTADB, and for a spoilt header. */
+const DAMAGE =
+  /disk image is malformed|malformed database schema|is not a database|unsupported file format/;
+
+function createSignal<Args extends unknown[]>() {
+  const listeners = new Set<(...args: Args) => void>();
+  return {
+    emit: (...args: Args) => listeners.forEach((listener) => listener(...args)),
+    listen(listener: (...args: Args) => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
 
 /**
  * One connection behind one queue. expo-sqlite's own transactions would let
  * an overlapping query join, and so see or roll back another's half-done work.
+ * A connection that has failed is never used again: only a new one is sure to
+ * show what the file holds.
  */
-export function createDatabase(connection: Connection) {
-  const listeners = new Set<() => void>();
+export function createDatabase({ connect, prepare, wakeAfter }: Options) {
+  const [changed, overdue] = [createSignal(), createSignal()];
+  const damaged = createSignal<[DamagedData]>();
+  const calls = createCallWatch(wakeAfter, overdue.emit);
+  let connection: Connection | null = null;
   let queue: Promise<unknown> = Promise.resolve();
-  let mayBeInTransaction = false;
 
-  async function rollBackLeftovers() {
-    if (!mayBeInTransaction) return;
-    // SQLite rolls back by itself after some errors, such as a full disk.
-    if (await connection.isInTransactionAsync()) {
-      await connection.execAsync("ROLLBACK");
-    }
-    mayBeInTransaction = false;
+  async function connected(): Promise<Connection> {
+    if (connection) return connection;
+    connection = calls.watched(await calls.answerOf(connect()));
+    await prepare(connection);
+    return connection;
   }
 
-  function enqueue<T>(job: Job<T>): Promise<T> {
-    const result = queue.then(rollBackLeftovers).then(() => job(connection));
-    // If this rollback fails too, the next job tries it again before it runs.
-    queue = result.catch(rollBackLeftovers).catch(() => {});
+  /** Closing also rolls back whatever was left unfinished. */
+  async function disconnect() {
+    const old = connection;
+    connection = null;
+    await old?.closeAsync();
+  }
+
+  function enqueue<T>(job: () => Promise<T>): Promise<T> {
+    const result = queue.then(job).catch(async (cause) => {
+      await disconnect().catch(() => {});
+      const isDamage =
+        !(cause instanceof Refusal) && DAMAGE.test(messageOf(cause));
+      const error = isDamage ? new DamagedData(messageOf(cause)) : cause;
+      if (error instanceof DamagedData) damaged.emit(error);
+      throw error;
+    });
+    queue = result.catch(() => {});
     return result;
   }
 
-  /** A quiet write changes nothing that a list shows, and tells no listener. */
-  async function commit<T>(transaction: Job<T>, isQuiet: boolean): Promise<T> {
-    const result = await enqueue(async (sql) => {
-      mayBeInTransaction = true;
-      const committed = await transaction(sql);
-      mayBeInTransaction = false;
-      return committed;
+  /**
+   * A commit that reports failure may still have happened. So each one leaves a
+   * number in a spare field of the file's header, where it can be looked for.
+   */
+  async function commit(sql: Sql, statements: string[]) {
+    const receipt = 1 + Math.floor(Math.random() * 2 ** 30);
+    const source = [
+      ...statements,
+      `PRAGMA application_id = ${receipt}`,
+      "COMMIT",
+    ];
+    await sql.execAsync(source.join(";\n")).catch(async (error) => {
+      const found = await readReceipt().catch((cause) => {
+        if (DAMAGE.test(messageOf(cause))) throw cause;
+        changed.emit();
+        throw new UnknownOutcome(messageOf(error));
+      });
+      if (found !== receipt) throw error;
     });
-    if (!isQuiet) listeners.forEach((listener) => listener());
+  }
+
+  async function readReceipt() {
+    await disconnect();
+    const row = await (
+      await connected()
+    ).getFirstAsync<{ application_id: number }>("PRAGMA application_id", []);
+    return row?.application_id;
+  }
+
+  async function transact<T>(job: Job<T>, { isQuiet }: WriteOptions) {
+    const result = await enqueue(async () => job(await connected()));
+    if (!isQuiet) changed.emit();
     return result;
   }
 
   return {
     /** No write runs during the job, so its queries see one snapshot. */
-    read: enqueue,
+    read: <T>(job: Job<T>) => transact(job, { isQuiet: true }),
 
-    write: <T>(job: Job<T>, { isQuiet = false } = {}): Promise<T> =>
-      commit(async (sql) => {
+    /** If it rejects, nothing was written, unless with `UnknownOutcome`. */
+    write: <T>(job: Job<T>, options: WriteOptions = {}) =>
+      transact(async (sql) => {
         await sql.execAsync("BEGIN IMMEDIATE");
         const result = await job(sql);
-        await sql.execAsync("COMMIT");
+        await commit(sql, []);
         return result;
-      }, isQuiet),
+      }, options),
 
     /**
      * A whole transaction in one call, for the stage. It commits while this
      * thread draws the press, where `write` would wait its turn ten times.
      */
-    writeAtOnce: (statements: Statement[], { isQuiet }: { isQuiet: boolean }) =>
-      commit(
-        (sql) =>
-          sql.execAsync(
-            ["BEGIN IMMEDIATE", ...statements, "COMMIT"].join(";\n"),
-          ),
-        isQuiet,
+    writeAtOnce: (statements: Statement[], options: WriteOptions) =>
+      transact(
+        (sql) => commit(sql, ["BEGIN IMMEDIATE", ...statements]),
+        options,
       ),
 
-    onChange(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    /** Runs a job on the database's files, which nothing holds meanwhile. */
+    whileClosed: (job: () => Promise<void>) =>
+      enqueue(() => disconnect().then(job)),
+
+    /** Fails the call that is waiting for an answer, so that the queue moves. */
+    interrupt: calls.interrupt,
+    isOverdue: calls.isOverdue,
+    onOverdueChange: overdue.listen,
+    onChange: changed.listen,
+    onDamage: damaged.listen,
   };
 }

@@ -7,10 +7,9 @@ import type {
 import type { Correction } from "@/lib/records/performance";
 import { instantAfter } from "@/lib/records/revision";
 import type { Period, PeriodTotals } from "@/lib/stats";
-import { replay } from "@/lib/timer/fold";
 import type { Sql } from "./database";
 import { insertRows } from "./rows";
-import { getEvents } from "./trail";
+import { getReplayedTrail } from "./trail";
 
 const IN_PERIOD =
   "julianday(startedAt) >= julianday(?) AND julianday(startedAt) < julianday(?)";
@@ -49,12 +48,12 @@ export async function getPerformanceDetail(
     "SELECT * FROM effectiveEntries WHERE performanceId = ? ORDER BY position",
     [id],
   );
-  const events = await getEvents(sql, id);
+  const { events, timer } = await getReplayedTrail(sql, id);
   const corrections = await sql.getAllAsync<Correction>(
     "SELECT * FROM corrections WHERE performanceId = ? ORDER BY julianday(at), id",
     [id],
   );
-  const pausedSec = Math.round(replay(entries, events).state.pausedMs / 1000);
+  const pausedSec = Math.round(timer.pausedMs / 1000);
   return { ...summary, entries, events, corrections, pausedSec };
 }
 

@@ -1,4 +1,5 @@
-import type { Database, Sql } from "./database";
+import { DamagedData } from "@/lib/errors";
+import type { Sql } from "./connection";
 import { GUARDS_V1 } from "./migrations/guardsV1";
 import { TABLES_V1 } from "./migrations/tablesV1";
 import { toV2 } from "./migrations/toV2";
@@ -17,26 +18,13 @@ export const SCHEMA_VERSION = MIGRATIONS.length;
  * One transaction, so a kill leaves the old version whole. Foreign keys are off
  * meanwhile, or dropping a table to rebuild it would cascade into its children.
  */
-export async function migrate(
-  database: Database,
-  version: number,
-  steps = MIGRATIONS,
-) {
-  // The pragma does nothing inside a transaction.
-  const setForeignKeys = (value: "ON" | "OFF") =>
-    database.read((sql) => sql.execAsync(`PRAGMA foreign_keys = ${value}`));
-  await setForeignKeys("OFF");
-  try {
-    await database.write(async (sql) => {
-      for (const step of steps.slice(version)) await step(sql);
-      const orphan = await sql.getFirstAsync<{ table: string }>(
-        "PRAGMA foreign_key_check",
-        [],
-      );
-      if (orphan) throw new Error(`A row of ${orphan.table} has no parent.`);
-      await sql.execAsync(`PRAGMA user_version = ${steps.length}`);
-    });
-  } finally {
-    await setForeignKeys("ON");
-  }
+export async function migrate(sql: Sql, version: number, steps = MIGRATIONS) {
+  await sql.execAsync("PRAGMA foreign_keys = OFF; BEGIN IMMEDIATE");
+  for (const step of steps.slice(version)) await step(sql);
+  const orphan = await sql.getFirstAsync<{ table: string }>(
+    "PRAGMA foreign_key_check",
+    [],
+  );
+  if (orphan) throw new DamagedData(`A row of ${orphan.table} has no parent.`);
+  await sql.execAsync(`PRAGMA user_version = ${steps.length}; COMMIT`);
 }

@@ -1,10 +1,39 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
-import { claimStorage, JOURNAL_MODE } from "@/platform/storage";
-import type { Database } from "./database";
-import { prepareDatabase } from "./prepare";
+import { nextSetAsideName } from "@/lib/backup/setAsideNames";
+import { clock } from "@/platform/clock";
+import { moveDatabaseFiles } from "@/platform/databaseFiles";
+import { safetyFolder } from "@/platform/safetyFolder";
+import { claimStorage, DATABASE_NAME, JOURNAL_MODE } from "@/platform/storage";
+import { createDatabase } from "./database";
+import { prepareConnection } from "./prepare";
 
-export async function openDatabase(): Promise<Database> {
-  await claimStorage();
-  return prepareDatabase(await openDatabaseAsync("setlist.db"), JOURNAL_MODE);
+let isStartingAfresh = false;
+
+/** One for the process, however often the app is mounted. It opens on first use. */
+export const database = createDatabase({
+  wakeAfter: clock.wakeAfter,
+  async connect() {
+    await claimStorage();
+    // Android would hand out the old native object, and close it under us when
+    // its first wrapper is collected.
+    return openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+  },
+  async prepare(sql) {
+    await prepareConnection(sql, {
+      journalMode: JOURNAL_MODE,
+      hasHadData: async () =>
+        !isStartingAfresh && (await safetyFolder.list()).length > 0,
+    });
+    isStartingAfresh = false;
+  },
+});
+
+/** Keeps the database's files beside the safety backups, and begins an empty one. */
+export async function setDatabaseAside() {
+  await database.whileClosed(async () => {
+    await moveDatabaseFiles(nextSetAsideName(await safetyFolder.list()));
+    isStartingAfresh = true;
+  });
+  await database.read(async () => {});
 }

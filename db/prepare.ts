@@ -1,15 +1,19 @@
-import { Refusal } from "@/lib/errors";
-import { createDatabase, type Connection, type Database } from "./database";
+import { MissingData, Refusal } from "@/lib/errors";
+import type { Sql } from "./connection";
 import { migrate, SCHEMA_VERSION } from "./migrate";
+import { rebuildTotals, TOTALS } from "./totals";
 import { VIEWS } from "./views";
 
+type Options = {
+  journalMode: "WAL" | "DELETE";
+  /** Whether there are signs that this is not the first launch. */
+  hasHadData?(): Promise<boolean>;
+};
+
 /** Sets up a freshly opened connection, and brings its schema up to date. */
-export async function prepareDatabase(
-  connection: Connection,
-  journalMode: "WAL" | "DELETE",
-): Promise<Database> {
+export async function prepareConnection(sql: Sql, options: Options) {
   // Read first: even a change of journal mode would write to the file.
-  const row = await connection.getFirstAsync<{ user_version: number }>(
+  const row = await sql.getFirstAsync<{ user_version: number }>(
     "PRAGMA user_version",
     [],
   );
@@ -19,19 +23,19 @@ export async function prepareDatabase(
       "Your data was saved by a newer version of this app. Update the app to open it.",
     );
   }
+  if (version === 0 && (await options.hasHadData?.())) throw new MissingData();
 
   // Without fullfsync, iOS leaves a commit in the drive's own cache.
   // The large cache keeps a big restore's time in step with its size.
-  await connection.execAsync(`
-    PRAGMA journal_mode = ${journalMode};
+  await sql.execAsync(`
+    PRAGMA journal_mode = ${options.journalMode};
     PRAGMA synchronous = FULL;
     PRAGMA fullfsync = ON;
-    PRAGMA foreign_keys = ON;
     PRAGMA temp_store = MEMORY;
     PRAGMA cache_size = -131072;
   `);
-  const database = createDatabase(connection);
-  if (version < SCHEMA_VERSION) await migrate(database, version);
-  await connection.execAsync(VIEWS);
-  return database;
+  const isOutdated = version < SCHEMA_VERSION;
+  if (isOutdated) await migrate(sql, version);
+  await sql.execAsync(`PRAGMA foreign_keys = ON; ${VIEWS} ${TOTALS}`);
+  if (isOutdated && version > 0) await rebuildTotals(sql);
 }

@@ -1,4 +1,5 @@
 import { groupBy } from "@/lib/collections";
+import { DamagedData, messageOf } from "@/lib/errors";
 import type {
   Correction,
   PerfEntry,
@@ -6,7 +7,7 @@ import type {
   Performance,
   Trail,
 } from "@/lib/records/performance";
-import { hasEnded, type Move } from "@/lib/timer/fold";
+import { hasEnded, replay, type Move } from "@/lib/timer/fold";
 import type { SavedCheckpoint } from "@/lib/timer/timeline";
 import type { Sql } from "./database";
 import { insertRows } from "./rows";
@@ -20,7 +21,7 @@ export async function findRunningId(sql: Sql): Promise<string | null> {
   return row?.id ?? null;
 }
 
-export function getEvents(sql: Sql, performanceId: string) {
+function getEvents(sql: Sql, performanceId: string) {
   return sql.getAllAsync<PerfEvent>(
     "SELECT * FROM events WHERE performanceId = ? ORDER BY seq",
     [performanceId],
@@ -39,6 +40,19 @@ export async function getTrail(sql: Sql, id: string): Promise<Trail | null> {
   );
   return { performance, entries, events: await getEvents(sql, id) };
 }
+
+/** With the state that it folds to. A trail that does not fold is damage. */
+export async function getReplayedTrail(sql: Sql, id: string) {
+  const trail = await getTrail(sql, id);
+  try {
+    if (!trail?.events.length) throw new Error("A performance has no events.");
+    return { ...trail, timer: replay(trail.entries, trail.events).state };
+  } catch (error) {
+    throw new DamagedData(messageOf(error));
+  }
+}
+
+export type ReplayedTrail = Awaited<ReturnType<typeof getReplayedTrail>>;
 
 /** A backup may list events in any order; the guards take them in one. */
 const inSeqOrder = (events: PerfEvent[]) =>

@@ -1,20 +1,5 @@
 import { UNLABELLED_BREAK } from "@/lib/records/setlist";
 
-/** An ended performance's totals change only when it gains a correction. */
-const keepTotals = (name: string, after: string, performanceId: string) => `
-CREATE TEMP TRIGGER IF NOT EXISTS ${name} AFTER ${after} BEGIN
-  INSERT OR REPLACE INTO performanceTotals
-  SELECT id,
-    ${overPlayedEntries("plannedSec")},
-    ${overPlayedEntries("effectiveSec")},
-    ${overPlayedEntries("outcome = 'skipped'")}
-  FROM performances WHERE id = ${performanceId} AND status <> 'running';
-END;`;
-
-const overPlayedEntries = (value: string) => `
-  (SELECT coalesce(sum(${value}), 0) FROM effectiveEntries
-   WHERE performanceId = performances.id AND outcome <> 'not_reached')`;
-
 // Rules that several queries share. They are temporary, made at each launch,
 // so that they are no part of the stored schema.
 export const VIEWS = `
@@ -41,12 +26,4 @@ LEFT JOIN corrections AS newest
       AND perfEntryId = newest.perfEntryId
     ORDER BY julianday(at) DESC, id DESC LIMIT 1
   );
-
-CREATE TEMP VIEW IF NOT EXISTS performanceSummaries AS
-SELECT id, setName, startedAt, status, plannedSec, actualSec, skippedCount
-FROM performances CROSS JOIN performanceTotals ON performanceId = id;
-
-${keepTotals("totalsOnRestore", "INSERT ON main.performances", "NEW.id")}
-${keepTotals("totalsOnEnd", "UPDATE ON main.performances", "NEW.id")}
-${keepTotals("totalsOnCorrection", "INSERT ON main.corrections", "NEW.performanceId")}
 `;

@@ -1,49 +1,65 @@
 import { useEffect, useState } from "react";
 import { hide as hideSplash } from "expo-splash-screen";
 
-import { openDatabase } from "@/db/open";
+import { database } from "@/db/open";
 import { clock } from "@/platform/clock";
 import { loadFonts } from "@/platform/fonts";
 import { hapticTap } from "@/platform/haptics";
 import { createStageStore } from "@/stores/stageStore";
 import type { Services } from "./useServices";
 
-type Launch = { services?: Services; error?: unknown };
+const LAUNCH_PATIENCE_MS = 5000;
 
-async function launch(): Promise<Launch> {
+export type LaunchResult =
+  | { status: "opening" | "ready" | "unanswered" }
+  | { status: "failed"; error: unknown };
+
+const newServices = (): Services => ({
+  database,
+  stage: createStageStore(database, clock, hapticTap),
+});
+
+async function launch({ stage }: Services): Promise<LaunchResult> {
   // A gig matters more than its typeface.
   const fonts = loadFonts().catch(() => {});
-  try {
-    const database = await openDatabase();
-    const stage = createStageStore(database, clock, hapticTap);
-    await stage.restore();
-    await fonts;
-    return { services: { database, stage } };
-  } catch (error) {
-    await fonts;
-    return { error };
-  }
+  const result = await stage.restore().then(
+    () => ({ status: "ready" }) as const,
+    (error) => ({ status: "failed", error }) as const,
+  );
+  await fonts;
+  return result;
 }
 
 /** Opens the database and brings back any running performance. */
 export function useLaunch() {
-  const [result, setResult] = useState<Launch | null>(null);
-  const [attempt, setAttempt] = useState(0);
+  const [services, setServices] = useState(newServices);
+  const [result, setResult] = useState<LaunchResult>({ status: "opening" });
 
   useEffect(() => {
-    const launching = launch();
-    void launching.then(setResult);
-    return () => void launching.then(({ services }) => services?.stage.close());
-  }, [attempt]);
+    let isCurrent = true;
+    const cancelWake = clock.wakeAfter(LAUNCH_PATIENCE_MS, () =>
+      setResult({ status: "unanswered" }),
+    );
+    const launching = launch(services).then((answer) => {
+      cancelWake();
+      if (isCurrent) setResult(answer);
+    });
+    return () => {
+      isCurrent = false;
+      cancelWake();
+      void launching.then(services.stage.close);
+    };
+  }, [services]);
 
   useEffect(() => {
-    if (result) hideSplash();
+    if (result.status !== "opening") hideSplash();
   }, [result]);
 
-  function retry() {
-    setResult(null);
-    setAttempt(attempt + 1);
+  function relaunch() {
+    if (result.status === "unanswered") database.interrupt();
+    setResult({ status: "opening" });
+    setServices(newServices());
   }
 
-  return { result, retry };
+  return { result, services, relaunch };
 }

@@ -63,7 +63,7 @@ export function useSetEditor(opened: SetToEdit | null, onLeave: () => void) {
     if (await store()) onLeave();
   });
   const start = useAction(
-    "The performance could not be started.",
+    "The performance could not be started. Retry counts from your first tap, and Start performance from now.",
     async (pressed: ClockReading) => {
       if (await store()) await stage.start(id, pressed);
     },

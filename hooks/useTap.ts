@@ -1,4 +1,5 @@
-import { isLocked, type TapType } from "@/lib/timer/tapLocks";
+import { isLocked } from "@/lib/timer/tapLocks";
+import type { TapType } from "@/lib/timer/taps";
 import { useServices } from "./useServices";
 import { useLive } from "./useStage";
 
@@ -7,7 +8,11 @@ export function useTap(type: TapType) {
   const { stage } = useServices();
   const seq = useLive((live) => live.timer.seq);
   return {
-    isLocked: useLive((live) => isLocked(live.locks, type, live.timeMs)),
+    isLocked: useLive(
+      (live) =>
+        live.unsavedTap?.trouble === "unanswered" ||
+        isLocked(live.locks, type, live.timeMs),
+    ),
     onPress: ({ heldMs }: { heldMs: number | null }) =>
       void stage.tap(type, seq, heldMs ?? 0),
   };

@@ -18,6 +18,25 @@ export class UnknownOutcome extends Refusal {
   }
 }
 
+/** The data on the device cannot be read, and trying again will not mend it. */
+export class DamagedData extends Refusal {
+  constructor(
+    detail?: string,
+    message = "The data on this device is damaged.",
+  ) {
+    super(message, detail);
+  }
+}
+
+export class MissingData extends DamagedData {
+  constructor() {
+    super(
+      undefined,
+      "The data on this device is damaged: its database is missing.",
+    );
+  }
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }

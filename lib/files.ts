@@ -24,6 +24,13 @@ export function* piecesOf(bytes: Uint8Array, size = PIECE_BYTES) {
   }
 }
 
+export async function* withoutFirstBytes(pieces: Pieces, count: number) {
+  for await (const piece of pieces) {
+    yield piece.subarray(count);
+    count = Math.max(0, count - piece.length);
+  }
+}
+
 const PREFIX = "setlist-";
 
 export function datedFile(

@@ -6,29 +6,30 @@ import { readInPieces, writeInPieces } from "./filePieces";
 type StoredFile = { name: string; savedAtMs: number };
 
 /** plugins/withoutICloudBackup.js keeps this folder out of iCloud by its name. */
-const folder = () => new Directory(Paths.document, "safety-backups");
+export const safetyDirectory = () =>
+  new Directory(Paths.document, "safety-backups");
 
 export const safetyFolder = {
   async list(): Promise<StoredFile[]> {
-    if (!folder().exists) return [];
-    return folder()
+    if (!safetyDirectory().exists) return [];
+    return safetyDirectory()
       .list()
       .filter((item) => item instanceof File)
       .map((file) => ({ name: file.name, savedAtMs: file.lastModified ?? 0 }));
   },
 
   read: async (name: string): Promise<IncomingFile> =>
-    readInPieces(new File(folder(), name)),
+    readInPieces(new File(safetyDirectory(), name)),
 
   async write(name: string, pieces: Pieces): Promise<void> {
-    folder().create({ idempotent: true });
+    safetyDirectory().create({ idempotent: true });
     // A kill in the middle must not leave half a file under the real name.
-    const draft = new File(folder(), "draft");
+    const draft = new File(safetyDirectory(), "draft");
     await writeInPieces(draft, pieces);
-    await draft.move(new File(folder(), name));
+    await draft.move(new File(safetyDirectory(), name));
   },
 
   async remove(name: string): Promise<void> {
-    new File(folder(), name).delete();
+    new File(safetyDirectory(), name).delete();
   },
 };

@@ -1,7 +1,7 @@
 import { readInPieces } from "./blobPieces";
 import type { safetyFolder as phoneFolder } from "./safetyFolder";
 
-async function folder() {
+export async function safetyDirectory() {
   const root = await navigator.storage.getDirectory();
   return root.getDirectoryHandle("safety-backups", { create: true });
 }
@@ -9,7 +9,7 @@ async function folder() {
 export const safetyFolder: typeof phoneFolder = {
   async list() {
     const files = [];
-    for await (const handle of (await folder()).values()) {
+    for await (const handle of (await safetyDirectory()).values()) {
       if (handle.kind !== "file") continue;
       const { name, size, lastModified } = await handle.getFile();
       // A write lands whole when it closes; one cut short leaves an empty file.
@@ -19,12 +19,14 @@ export const safetyFolder: typeof phoneFolder = {
   },
 
   async read(name) {
-    const handle = await (await folder()).getFileHandle(name);
+    const handle = await (await safetyDirectory()).getFileHandle(name);
     return readInPieces(await handle.getFile());
   },
 
   async write(name, pieces) {
-    const handle = await (await folder()).getFileHandle(name, { create: true });
+    const handle = await (
+      await safetyDirectory()
+    ).getFileHandle(name, { create: true });
     const stream = await handle.createWritable();
     try {
       for await (const piece of pieces)
@@ -37,5 +39,5 @@ export const safetyFolder: typeof phoneFolder = {
     }
   },
 
-  remove: async (name) => (await folder()).removeEntry(name),
+  remove: async (name) => (await safetyDirectory()).removeEntry(name),
 };

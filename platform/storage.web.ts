@@ -1,5 +1,7 @@
 import { Refusal } from "@/lib/errors";
 
+export const DATABASE_NAME = "setlist.db";
+
 /** expo-sqlite's web build cannot reopen a database in WAL mode. */
 export const JOURNAL_MODE = "DELETE";
 

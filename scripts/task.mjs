@@ -39,7 +39,7 @@ const tasks = {
     installBrowser();
     run("jest gigModel backup --selectProjects ios", { SOAK: "1" });
     buildWeb();
-    run("playwright test --grep SIGKILL", { SOAK: "1" });
+    run('playwright test --grep "SIGKILL|127 MB"', { SOAK: "1" });
   },
   bench() {
     installBrowser();

@@ -2,8 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { Database } from "@/db/database";
 import { toIso } from "@/lib/format";
-import type { PerfEntry, Performance, Trail } from "@/lib/records/performance";
-import { hasEnded, move, replay, type TimerState } from "@/lib/timer/fold";
+import { hasEnded } from "@/lib/timer/fold";
 import { readoutAt, type Readout } from "@/lib/timer/readout";
 import {
   isLocked,
@@ -11,8 +10,8 @@ import {
   lockAll,
   nextUnlockMs,
   type TapLocks,
-  type TapType,
 } from "@/lib/timer/tapLocks";
+import type { TapType } from "@/lib/timer/taps";
 import {
   advance,
   afterLaunch,
@@ -24,22 +23,21 @@ import type { Clock } from "@/platform/clock";
 import { newId } from "@/platform/ids";
 import {
   commitCheckpoint,
-  commitEvent,
   commitStart,
   loadRunning,
+  loadTrail,
 } from "./stageWrites";
+import {
+  createTapWriter,
+  type SavedGig,
+  type TapWriter,
+  type UnsavedTap,
+} from "./tapWriter";
 import { createTicker, type Ticker } from "./ticker";
 
-type Tap = { type: TapType; seq: number; monoMs: number; at: string };
-
-type Gig = {
-  performance: Performance;
-  /** As planned. Their outcomes are in the database, not here. */
-  entries: PerfEntry[];
-  timer: TimerState;
+type Gig = SavedGig & {
   locks: TapLocks;
-  /** A tap that could not be written, kept with its own time for Retry. */
-  failedTap: Tap | null;
+  unsavedTap: UnsavedTap | null;
   /** How long the app was away; set while the restore prompt is up. */
   awayMs: number | null;
 };
@@ -54,7 +52,7 @@ export type StageState = {
   live: LiveGig | null;
   /** False while the tabs are in front, with or without a timer going. */
   isOnStage: boolean;
-  /** The performance that ended last, whose summary follows the stage. */
+  /** A performance that has ended, until its summary has been shown. */
   endedId: string | null;
 };
 
@@ -64,15 +62,14 @@ export type StageStore = ReturnType<typeof createStageStore>;
 export function createStageStore(
   database: Database,
   clock: Clock,
-  onEntryEnded: () => void,
+  onEntryChanged: () => void,
 ) {
   const state = createStore<StageState>(() => ({
     live: null,
     isOnStage: false,
     endedId: null,
   }));
-  let session: { gig: Gig; ticker: Ticker } | null = null;
-  let isWriting = false;
+  let session: { gig: Gig; ticker: Ticker; writer: TapWriter } | null = null;
 
   function publish(gig: Gig, now: Checkpoint): number {
     const { entries, performance, timer, locks } = gig;
@@ -93,92 +90,82 @@ export function createStageStore(
     session = null;
   }
 
-  function open(trail: Trail, from: Checkpoint, awayMs: number | null) {
-    const { performance, entries, events } = trail;
-    const gig: Gig = {
-      performance,
-      entries,
-      timer: replay(entries, events).state,
-      locks: lockAll(wholeMs(from)),
-      failedTap: null,
-      awayMs,
-    };
+  function show(saved: SavedGig, { type }: { type: TapType }) {
+    if (!session) return;
+    if (hasEnded(saved.timer.phase)) {
+      close();
+      const endedId = saved.performance.id;
+      return state.setState({ live: null, isOnStage: false, endedId });
+    }
+    const { gig, ticker } = session;
+    const hasEntryChanged = saved.timer.position !== gig.timer.position;
+    const locks = lockAfter(gig.locks, type, wholeMs(ticker.sample()));
+    update({ ...saved, locks, unsavedTap: null });
+    if (hasEntryChanged) onEntryChanged();
+  }
+
+  function open(
+    { performance, entries, timer }: SavedGig,
+    from: Checkpoint,
+    awayMs: number | null,
+  ) {
     close();
+    const saved = { performance, entries, timer };
+    const locks = lockAll(wholeMs(from));
+    const gig: Gig = { ...saved, locks, unsavedTap: null, awayMs };
     const ticker = createTicker({
       clock,
       from,
       onTick: (now) => publish(gig, now),
-      save: (now) => commitCheckpoint(database, performance.id, now),
+      save: (now) =>
+        commitCheckpoint(database, performance.id, now).then(
+          writer.settleDoubt,
+        ),
     });
-    session = { gig, ticker };
+    const writer: TapWriter = createTapWriter({
+      database,
+      clock,
+      gig: saved,
+      now: ticker.sample,
+      onSaved: show,
+      onUnsaved: (unsavedTap) => update({ unsavedTap }),
+    });
+    session = { gig, ticker, writer };
     ticker.tick();
     state.setState({ isOnStage: true, endedId: null });
   }
 
-  /** Locks the buttons, which may have come up under a finger. */
-  function enter() {
-    if (!session) return;
-    update({ awayMs: null, locks: lockAll(wholeMs(session.ticker.sample())) });
-    state.setState({ isOnStage: true });
-  }
-
-  function show(timer: TimerState, change: Partial<Gig> = {}) {
-    if (!session) return;
-    if (!hasEnded(timer.phase)) return update({ ...change, timer });
-    const endedId = session.gig.performance.id;
-    close();
-    state.setState({ live: null, isOnStage: false, endedId });
-  }
-
-  async function write(tap: Tap, now: Checkpoint) {
-    // A tap made during a write saw the state before it, so it is stale too.
-    if (!session || isWriting || tap.seq !== session.gig.timer.seq) return;
-    const { performance, entries, timer, locks } = session.gig;
-    const next = move(entries, timer, tap);
-    if (!next) return;
-    const event = {
-      ...tap,
-      id: newId(),
-      performanceId: performance.id,
-      entryPosition: next.entryPosition,
-    };
-    isWriting = true;
-    const written = await commitEvent(database, event, next, now).catch(
-      () => null,
-    );
-    isWriting = false;
-    if (!session) return;
-    if (!written) return update({ failedTap: tap });
-    show(written, {
-      failedTap: null,
-      locks: lockAfter(locks, tap.type, wholeMs(session.ticker.sample())),
-    });
-    if (written.position > timer.position) onEntryEnded();
+  /** Brings back the running performance, if any, behind the prompt. */
+  async function restore() {
+    const running = await loadRunning(database);
+    if (!running) return;
+    const now = afterLaunch(running.saved, clock.read());
+    open(running.trail, now, now.timeMs - running.saved.timeMs);
   }
 
   return {
     state,
     close,
-
-    /** At launch: brings a running performance back, behind the prompt. */
-    async restore() {
-      const running = await loadRunning(database);
-      if (!running) return;
-      const now = afterLaunch(running.saved, clock.read());
-      open(running.trail, now, now.timeMs - running.saved.timeMs);
-    },
+    restore,
 
     /** Reads the trail afresh, keeping the timeline. */
     async rebuild() {
-      const running = await loadRunning(database);
-      if (!running || !session) return;
-      const { performance, entries, events } = running.trail;
-      show(replay(entries, events).state, { performance, entries });
+      if (!session) return;
+      const trail = await loadTrail(database, session.gig.performance.id);
+      if (session) open(trail, session.ticker.sample(), session.gig.awayMs);
     },
 
     async start(setId: string, pressed: ClockReading) {
-      const trail = await commitStart(database, setId, pressed.wallMs);
-      open(trail, advance({ ...pressed, timeMs: 0 }, clock.read(), true), null);
+      try {
+        const trail = await commitStart(database, setId, pressed.wallMs);
+        const now = advance({ ...pressed, timeMs: 0 }, clock.read(), true);
+        open(trail, now, null);
+      } catch (error) {
+        if (session) throw error;
+        // This start, or an earlier one, may have been saved unconfirmed.
+        await restore().catch(() => {});
+        if (!state.getState().live) throw error;
+      }
     },
 
     /** `seq` is the one on screen. A lock judges a touch by when it began. */
@@ -186,19 +173,27 @@ export function createStageStore(
       if (!session) return;
       const now = session.ticker.sample();
       const monoMs = wholeMs(now);
-      const { locks, awayMs } = session.gig;
-      if (awayMs !== null && type !== "abort") return;
+      const { locks, awayMs, timer } = session.gig;
+      if (seq !== timer.seq || (awayMs !== null && type !== "abort")) return;
       if (isLocked(locks, type, monoMs - heldMs)) return;
-      await write({ type, seq, monoMs, at: toIso(now.wallMs) }, now);
+      const at = toIso(now.wallMs);
+      await session.writer.write({ id: newId(), type, monoMs, at });
     },
 
-    async retry() {
-      if (!session?.gig.failedTap) return;
-      await write(session.gig.failedTap, session.ticker.sample());
-    },
+    retry: async () => session?.writer.retry(),
+    dismiss: async () => session?.writer.dismiss(),
 
     /** Back to stage, and the restore prompt's Resume. It writes no event. */
-    enter,
+    enter() {
+      if (!session) return;
+      const { gig, ticker, writer } = session;
+      // Whoever resumes no longer wants an Abort that failed.
+      if (gig.unsavedTap?.type === "abort") void writer.dismiss();
+      // The buttons may have come up under a finger.
+      update({ awayMs: null, locks: lockAll(wholeMs(ticker.sample())) });
+      state.setState({ isOnStage: true });
+    },
+
     leave: () => state.setState({ isOnStage: false }),
     forgetEnded: () => state.setState({ endedId: null }),
   };

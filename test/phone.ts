@@ -39,7 +39,7 @@ export class Phone {
       isAppActive: () => this.isActive,
       onAppActiveChange: (listener) => subscribe(this.listeners, listener),
     };
-    Object.assign(this, await openTestDatabase(this.raw));
+    Object.assign(this, await openTestDatabase(this.raw, this.clock.wakeAfter));
     this.stage = createStageStore(
       this.database,
       this.clock,
@@ -53,8 +53,9 @@ export class Phone {
     return this.stage.state.getState().live;
   }
 
+  /** Lets all work run that is not waiting for a timer or a silent disk. */
   settle() {
-    return this.database.read(async () => {}).catch(() => {});
+    return new Promise(setImmediate);
   }
 
   async start() {
@@ -73,8 +74,10 @@ export class Phone {
     this.wallMs += ms;
   }
 
-  async tick() {
+  /** Fires the timers that are due within `earlyMs`. */
+  async tick(earlyMs = 1000) {
     for (const timer of [...this.timers]) {
+      if (timer.dueMs > this.perfMs + earlyMs) continue;
       this.timers.delete(timer);
       this.wakeUps += 1;
       timer.callback();
@@ -88,7 +91,7 @@ export class Phone {
       const dueMs = Math.min(...[...this.timers].map((timer) => timer.dueMs));
       if (dueMs > untilMs) return this.freeze(untilMs - this.perfMs);
       this.freeze(Math.max(0, dueMs - this.perfMs));
-      await this.tick();
+      await this.tick(0);
     }
   }
 
@@ -130,6 +133,32 @@ export class Phone {
     return this.atStatement(index, (work) => {
       if (afterRunning) work();
       throw new Error("disk I/O error");
+    });
+  }
+
+  /** From that statement on, nothing works until the disk is mended. */
+  breakDisk(index, { afterRunning = false } = {}) {
+    let count = 0;
+    this.connection.intercept = (source, work) => {
+      if (count++ < index) return work();
+      if (afterRunning && count === index + 1) work();
+      throw new Error("disk I/O error");
+    };
+  }
+
+  /** Reads work, and no transaction can commit. */
+  fillDisk() {
+    this.connection.intercept = (source, work) => {
+      if (source !== "COMMIT") return work();
+      this.raw.exec("ROLLBACK");
+      throw new Error("database or disk is full");
+    };
+  }
+
+  silenceStatement(index, { afterRunning = false } = {}) {
+    return this.atStatement(index, (work) => {
+      if (afterRunning) work();
+      return new Promise(() => {});
     });
   }
 

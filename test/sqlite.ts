@@ -1,6 +1,7 @@
 import Sqlite from "better-sqlite3";
 
-import { prepareDatabase } from "@/db/prepare";
+import { createDatabase } from "@/db/database";
+import { prepareConnection } from "@/db/prepare";
 
 /**
  * Real SQLite behind expo-sqlite's interface. `intercept` wraps each statement,
@@ -19,7 +20,9 @@ function connect(raw) {
     intercept: (source, work) => work(),
     async execAsync(source) {
       // Like sqlite3_exec, it stops at the first statement that fails.
-      const parts = source.startsWith("BEGIN") ? source.split(";\n") : [source];
+      const parts = /^(BEGIN|PRAGMA application_id)/.test(source)
+        ? source.split(";\n")
+        : [source];
       for (const part of parts) await call(part, () => raw.exec(part));
     },
     runAsync: (source, params) =>
@@ -33,16 +36,27 @@ function connect(raw) {
       ),
     getFirstAsync: async (source, params) =>
       (await connection.getAllAsync(source, params))[0] ?? null,
-    isInTransactionAsync: async () => raw.inTransaction,
+    // The file stays open for the test, so this does what closing would.
+    async closeAsync() {
+      if (raw.open && raw.inTransaction) raw.exec("ROLLBACK");
+    },
   };
   return connection;
 }
 
-export async function openTestDatabase(raw = new Sqlite(":memory:")) {
+export async function openTestDatabase(
+  raw = new Sqlite(":memory:"),
+  wakeAfter = () => () => {},
+) {
   // As in expo-sqlite, where the app has to turn them on.
   raw.pragma("foreign_keys = OFF");
   const connection = connect(raw);
-  const database = await prepareDatabase(connection, "WAL");
+  const database = createDatabase({
+    connect: async () => connection,
+    prepare: (sql) => prepareConnection(sql, { journalMode: "WAL" }),
+    wakeAfter,
+  });
+  await database.read(async () => {});
   return { raw, connection, database };
 }
 

@@ -19,6 +19,7 @@ import {
 import { shareAsync } from "expo-sharing";
 import { openDatabaseAsync } from "expo-sqlite";
 
+import { database } from "@/db/open";
 import { saveSetting } from "@/db/settings";
 import { DOUBLE_TAP_GUARD } from "@/platform/touches";
 import { files } from "@/test/fakeFileSystem";
@@ -30,6 +31,7 @@ let device, appStateListeners;
 beforeEach(async () => {
   jest.clearAllMocks();
   files.clear();
+  await database.whileClosed(async () => {});
   device = await openTestDatabase();
   openDatabaseAsync.mockResolvedValue(device.connection);
   appStateListeners = new Set();
@@ -240,4 +242,44 @@ test("a database that will not open gets an explanation", async () => {
   ).toBeVisible();
   await press("Try again");
   expect(screen.getByText("No songs yet")).toBeVisible();
+});
+
+test("the database is opened once, however often the app is mounted", async () => {
+  await launch("/");
+  screen.unmount();
+  await launch("/");
+  expect(screen.getByText("No songs yet")).toBeVisible();
+  expect(openDatabaseAsync.mock.calls).toEqual([
+    ["setlist.db", { useNewConnection: true }],
+  ]);
+});
+
+test("a launch with no answer says so after 5 s, and Try again opens anew", async () => {
+  openDatabaseAsync.mockReturnValueOnce(new Promise(() => {}));
+  await launch("/");
+  await pass(5000);
+  expect(screen.getByText("The storage has not answered")).toBeVisible();
+  await press("Try again");
+  expect(screen.getByText("No songs yet")).toBeVisible();
+});
+
+test("Start afresh sets a damaged database aside, with its log", async () => {
+  for (const name of ["setlist.db", "setlist.db-wal"]) {
+    files.set(`file:///documents/SQLite/${name}`, Buffer.from(name));
+  }
+  openDatabaseAsync.mockRejectedValueOnce(
+    new Error("Error code 26: file is not a database"),
+  );
+  await launch("/");
+  await press("Start afresh");
+  fireEvent.press(
+    screen.getAllByRole("button", { name: "Start afresh" }).at(-1),
+  );
+  await pass(0);
+  await pass(0);
+  expect(screen.getByText("No songs yet")).toBeVisible();
+  expect([...files].map(([uri, bytes]) => `${uri} ${bytes}`)).toEqual([
+    "file:///documents/safety-backups/damaged-1.db-wal setlist.db-wal",
+    "file:///documents/safety-backups/damaged-1.db setlist.db",
+  ]);
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 import Music from "lucide-react-native/icons/music";
 
 import { SongLine } from "@/components/song/songLine";
+import { Alert } from "@/components/ui/alert";
 import { Button } from "@/components/ui/button";
 import { Card, CardButton } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/emptyState";
@@ -23,6 +24,12 @@ export function SongPicker({ entries, onClose }: Props) {
   const { rows, edit, limitMessage } = entries;
   const [search, setSearch] = useState("");
   const songs = useSongList(search, null);
+  const tally =
+    limitMessage ??
+    dotted(
+      countOf(rows.length, "entry", "entries"),
+      formatDuration(plannedTotalSec(rows)),
+    );
   return (
     <Sheet
       title="Pick songs"
@@ -31,17 +38,14 @@ export function SongPicker({ entries, onClose }: Props) {
       onClose={onClose}
     >
       <SearchInput value={search} onChangeText={setSearch} />
-      <Caption
-        aria-live="polite"
-        tone={limitMessage ? "destructive" : "onMuted"}
-        style={{ paddingHorizontal: GUTTER, paddingTop: 4 }}
-      >
-        {limitMessage ??
-          dotted(
-            countOf(rows.length, "entry", "entries"),
-            formatDuration(plannedTotalSec(rows)),
-          )}
-      </Caption>
+      <Alert role="status" text={tally}>
+        <Caption
+          tone={limitMessage ? "destructive" : "onMuted"}
+          style={{ paddingHorizontal: GUTTER, paddingTop: 4 }}
+        >
+          {tally}
+        </Caption>
+      </Alert>
       <QueryList
         query={songs}
         renderItem={({ item }) => (

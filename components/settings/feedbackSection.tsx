@@ -1,3 +1,4 @@
+import { Alert } from "@/components/ui/alert";
 import { Button } from "@/components/ui/button";
 import { Card, CardBody } from "@/components/ui/card";
 import { FailureNotice } from "@/components/ui/failureNotice";
@@ -7,6 +8,8 @@ import { Caption, Text } from "@/components/ui/text";
 import { useFeedback } from "@/hooks/useFeedback";
 import { Section } from "./section";
 import { SettingSwitch } from "./settingSwitch";
+
+const SENT = "Sent. Thank you.";
 
 export function FeedbackSection() {
   const { message, optIn, body, send, isSent, url } = useFeedback();
@@ -37,7 +40,11 @@ export function FeedbackSection() {
         onPress={() => send.run()}
       />
       {send.isBusy && <ProgressLine step="Sending…" />}
-      {isSent && <Text role="status">Sent. Thank you.</Text>}
+      {isSent && (
+        <Alert role="status" text={SENT}>
+          <Text>{SENT}</Text>
+        </Alert>
+      )}
       <FailureNotice failure={send.failure} isInset={false} />
     </Section>
   );

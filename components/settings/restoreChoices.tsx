@@ -52,6 +52,7 @@ export function RestoreChoices({
     return (
       <>
         {contents}
+        <PreviewTable preview={preview} />
         {replace}
       </>
     );

@@ -7,6 +7,7 @@ import { BackupSection } from "./backupSection";
 import { ExportSection } from "./exportSection";
 import { FeedbackSection } from "./feedbackSection";
 import { Section } from "./section";
+import { SetAsideFiles } from "./setAsideFiles";
 import { SettingSwitch } from "./settingSwitch";
 
 export function SettingsView() {
@@ -22,6 +23,7 @@ export function SettingsView() {
           />
         </Section>
         <BackupSection />
+        <SetAsideFiles />
         <ExportSection />
         <FeedbackSection />
         <Caption>Setlist Timer {APP_INFO.appVersion}</Caption>

@@ -1,46 +1,81 @@
 import type { ReactNode } from "react";
 
-import { useLaunch } from "@/hooks/useLaunch";
+import { useDamage } from "@/hooks/useDamage";
+import { useLaunch, type LaunchResult } from "@/hooks/useLaunch";
 import { ServicesContext } from "@/hooks/useServices";
-import { messageOf, Refusal } from "@/lib/errors";
+import { useStageState } from "@/hooks/useStage";
+import { DamagedData, messageOf, Refusal } from "@/lib/errors";
+import { DamagedScreen } from "./damagedScreen";
 import { ErrorBoundary } from "./errorBoundary";
 import { ProblemScreen } from "./problemScreen";
 
-/** Draws its children once the database is open, or says why it is not. */
-export function LaunchGate({ children }: { children: ReactNode }) {
-  const { result, retry } = useLaunch();
-  if (!result) return null;
-  const { services, error } = result;
+type Props = { children: ReactNode; onRelaunch(): void };
 
-  if (!services) {
-    const cause =
-      error instanceof Refusal
-        ? error.message
-        : `The database could not be opened (${messageOf(error)}).`;
+/** Draws its children once the database is open, or says why it is not. */
+export function LaunchGate({ children }: Pick<Props, "children">) {
+  const { result, services, relaunch } = useLaunch();
+  if (result.status === "opening") return null;
+  return (
+    <ServicesContext value={services}>
+      {result.status === "ready" ? (
+        <WhileSound onRelaunch={relaunch}>{children}</WhileSound>
+      ) : (
+        <NotOpened result={result} onRelaunch={relaunch} />
+      )}
+    </ServicesContext>
+  );
+}
+
+function NotOpened({
+  result,
+  onRelaunch,
+}: Pick<Props, "onRelaunch"> & { result: LaunchResult }) {
+  const again = { action: "Try again", onPress: onRelaunch };
+  if (result.status !== "failed") {
     return (
       <ProblemScreen
-        title="Your data cannot be opened here"
-        hint={`${cause} Nothing has been changed.`}
-        action="Try again"
-        onPress={retry}
+        title="The storage has not answered"
+        hint="Your data has not been changed, and a running performance keeps its time. Wait, try again, or close the app and open it again."
+        {...again}
       />
     );
   }
-
+  const { error } = result;
+  if (error instanceof DamagedData) {
+    return <DamagedScreen damage={error} onRelaunch={onRelaunch} />;
+  }
+  const cause =
+    error instanceof Refusal
+      ? error.message
+      : `The database could not be opened (${messageOf(error)}).`;
   return (
-    <ServicesContext value={services}>
-      <ErrorBoundary
-        fallback={(drawError) => (
-          <ProblemScreen
-            title="This screen could not be drawn"
-            hint={`What you saved is safe. (${messageOf(drawError)})`}
-            action="Try again"
-            onPress={retry}
-          />
-        )}
-      >
-        {children}
-      </ErrorBoundary>
-    </ServicesContext>
+    <ProblemScreen
+      title="Your data cannot be opened here"
+      hint={`${cause} Nothing has been changed.`}
+      {...again}
+    />
+  );
+}
+
+function WhileSound({ children, onRelaunch }: Props) {
+  const damage = useDamage();
+  // Damage elsewhere in the file is no reason to take the stage away.
+  const isOnStage = useStageState((state) => state.isOnStage);
+  if (damage && !isOnStage) {
+    return <DamagedScreen damage={damage} onRelaunch={onRelaunch} />;
+  }
+  return (
+    <ErrorBoundary
+      fallback={(error) => (
+        <ProblemScreen
+          title="This screen could not be drawn"
+          hint={`What you saved is safe. (${messageOf(error)})`}
+          action="Try again"
+          onPress={onRelaunch}
+        />
+      )}
+    >
+      {children}
+    </ErrorBoundary>
   );
 }

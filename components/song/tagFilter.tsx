@@ -1,6 +1,5 @@
-import { FlatList } from "react-native";
-
 import { Chip } from "@/components/ui/chip";
+import { List } from "@/components/ui/list";
 import { GUTTER } from "@/constants/theme";
 
 type Props = {
@@ -12,12 +11,10 @@ type Props = {
 export function TagFilter({ tags, chosen, onChoose }: Props) {
   if (tags.length === 0) return null;
   return (
-    <FlatList
+    <List
       horizontal
-      data={tags}
-      keyExtractor={(tag) => tag}
+      data={tags.map((id) => ({ id }))}
       initialNumToRender={6}
-      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, flexShrink: 0 }}
       contentContainerStyle={{
@@ -25,7 +22,7 @@ export function TagFilter({ tags, chosen, onChoose }: Props) {
         paddingHorizontal: GUTTER,
         paddingVertical: 4,
       }}
-      renderItem={({ item: tag }) => (
+      renderItem={({ item: { id: tag } }) => (
         <Chip
           label={tag}
           variant={tag === chosen ? "secondary" : "outline"}

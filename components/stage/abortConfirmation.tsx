@@ -5,7 +5,13 @@ import { useLiveEntry } from "@/hooks/useStage";
 import { useStageLayout } from "@/hooks/useStageLayout";
 import { useTap } from "@/hooks/useTap";
 
-export function AbortConfirmation({ onClose }: { onClose(): void }) {
+type Props = {
+  /** In place of a new Abort. */
+  onConfirm?(): void;
+  onClose(): void;
+};
+
+export function AbortConfirmation({ onConfirm, onClose }: Props) {
   const entry = useLiveEntry();
   const abort = useTap("abort");
   const { isWide, sideWidth, controls } = useStageLayout();
@@ -24,7 +30,7 @@ export function AbortConfirmation({ onClose }: { onClose(): void }) {
       }
       verb="Abort"
       keepClear={keepClear}
-      onConfirm={() => abort.onPress({ heldMs: null })}
+      onConfirm={onConfirm ?? (() => abort.onPress({ heldMs: null }))}
       onClose={onClose}
     />
   );

@@ -9,7 +9,7 @@ import { PALETTES, RADII } from "@/constants/theme";
 import { useLive } from "@/hooks/useStage";
 import { useTap } from "@/hooks/useTap";
 import type { StageLayout } from "@/lib/stage/layout";
-import type { TapType } from "@/lib/timer/tapLocks";
+import type { TapType } from "@/lib/timer/taps";
 import { lockedButtonProps } from "@/platform/lockedButton";
 
 export function Controls({ layout }: { layout: StageLayout }) {

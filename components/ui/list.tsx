@@ -1,4 +1,5 @@
 import type { Ref } from "react";
+// eslint-disable-next-line no-restricted-imports -- this is the kit's
 import { FlatList, type FlatListProps } from "react-native";
 
 import { CONTENT_PADDING, SCROLL_PROPS } from "./scroll";

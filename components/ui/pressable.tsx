@@ -1,5 +1,6 @@
 import type { Ref } from "react";
 import {
+  // eslint-disable-next-line no-restricted-imports -- this is the kit's
   Pressable as NativePressable,
   type PressableProps as NativeProps,
   type View,

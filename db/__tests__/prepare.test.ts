@@ -3,8 +3,12 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 
+import { listPerformances } from "@/db/history";
 import { SCHEMA_VERSION } from "@/db/migrate";
-import { saveFriday } from "@/test/records";
+import { putPayload } from "@/db/payload";
+import { rebuildTotals } from "@/db/totals";
+import { Generator } from "@/test/generate";
+import { NOW, saveFriday } from "@/test/records";
 import { dump, openTestDatabase } from "@/test/sqlite";
 
 let folder, path;
@@ -38,7 +42,7 @@ test.each([
   [
     "that is no database",
     () => writeFileSync(path, "not SQLite ".repeat(100)),
-    "not a database",
+    "is damaged",
   ],
 ])("a file %s is refused and left untouched", async (_, make, message) => {
   make();
@@ -58,4 +62,38 @@ test("a read never sees the middle of a write that fails", async () => {
   );
   await expect(failing).rejects.toThrow("no room");
   expect(await reading).toEqual({ keepAwake: 1 });
+});
+
+test.each([false, true])(
+  "a write reports what the file holds (COMMIT fails afterRunning: %s)",
+  async (afterRunning) => {
+    const { database, connection, raw } = await openTestDatabase();
+    connection.intercept = (source, work) => {
+      if (source !== "COMMIT") return work();
+      if (afterRunning) work();
+      throw new Error("disk I/O error");
+    };
+    const isReportedSaved = await saveFriday(database, [60]).then(
+      () => true,
+      () => false,
+    );
+    expect([isReportedSaved, dump(raw).songs.length]).toEqual([
+      afterRunning,
+      Number(afterRunning),
+    ]);
+  },
+);
+
+test("a missing row of totals hides no gig, and totals can be rebuilt", async () => {
+  const { database, connection, raw } = await openTestDatabase();
+  const size = { songs: 9, sets: 2, performances: 9 };
+  await database.write((sql) =>
+    putPayload(sql, new Generator(3, NOW).payload(size)),
+  );
+  const [listed, rows] = [await listPerformances(connection, 99), dump(raw)];
+  raw.exec("DELETE FROM performanceTotals");
+  expect(listed).toHaveLength(9);
+  expect(await listPerformances(connection, 99)).toEqual(listed);
+  await rebuildTotals(connection);
+  expect(dump(raw)).toEqual(rows);
 });

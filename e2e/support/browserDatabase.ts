@@ -1,8 +1,9 @@
 import { readdirSync } from "node:fs";
 import type { Page } from "@playwright/test";
 
-import type { Connection, Database, SqlValue } from "@/db/database";
-import { prepareDatabase } from "@/db/prepare";
+import type { Connection, SqlValue } from "@/db/connection";
+import { createDatabase, type Database } from "@/db/database";
+import { prepareConnection } from "@/db/prepare";
 
 const SCRIPTS = "/_expo/static/js/web";
 
@@ -49,7 +50,7 @@ function connect(page: Page): Connection {
     getAllAsync,
     getFirstAsync: async <Row>(source: string, params: SqlValue[]) =>
       (await getAllAsync<Row>(source, params))[0] ?? null,
-    isInTransactionAsync: () => send("isInTransaction"),
+    closeAsync: () => page.evaluate("stopWorker()"),
   };
 }
 
@@ -62,20 +63,20 @@ export async function withDatabase<T>(
   const file = readdirSync(`dist${SCRIPTS}`).find((name) =>
     /^worker-.*\.js$/.test(name),
   );
-  for (let attempt = 1; ; attempt++) {
-    await page.goto(`${origin}/metadata.json`);
-    await page.evaluate(startWorker(`${SCRIPTS}/${file}`));
-    try {
+  await page.goto(`${origin}/metadata.json`);
+  const database = createDatabase({
+    async connect() {
+      await page.evaluate(startWorker(`${SCRIPTS}/${file}`));
       await page.evaluate(() =>
         ask("open", { databasePath: "./setlist.db", options: {} }),
       );
-      break;
-    } catch (error) {
-      // The last page's worker lets go of the files a moment after the page.
-      if (attempt === 20) throw error;
-    }
-  }
-  const result = await job(await prepareDatabase(connect(page), "DELETE"));
-  await page.evaluate("stopWorker()");
+      return connect(page);
+    },
+    prepare: (sql) => prepareConnection(sql, { journalMode: "DELETE" }),
+    wakeAfter: () => () => {},
+  });
+  await database.read(async () => {});
+  const result = await job(database);
+  await database.whileClosed(async () => {});
   return result;
 }

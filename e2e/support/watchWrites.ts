@@ -5,6 +5,7 @@ export function watchWrites() {
   const watched = new WeakSet();
   Worker.prototype.postMessage = function (message) {
     if (!watched.has(this)) {
+      writes.pending = 0;
       // A timer, so that the next call of a transaction is counted first.
       this.addEventListener("message", () =>
         setTimeout(() => (writes.pending -= 1)),

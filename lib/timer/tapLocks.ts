@@ -1,6 +1,4 @@
-import type { EventType } from "@/lib/records/performance";
-
-export type TapType = Exclude<EventType, "start">;
+import type { TapType } from "./taps";
 
 const LOCK_MS = 600;
 

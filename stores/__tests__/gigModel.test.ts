@@ -86,6 +86,43 @@ const STEPS = {
     phone.mendDisk();
     if (witness.accepts(type)) witness.failed = [type, witness.nowMs];
   },
+  async fullDisk(phone, witness, step) {
+    phone.fillDisk();
+    await phone.tap(step.type);
+    if (witness.accepts(step.type)) witness.failed = [step.type, witness.nowMs];
+    await STEPS.wait(phone, witness, step);
+    await phone.stage.retry();
+    await phone.settle();
+    phone.mendDisk();
+  },
+  /** The commit happens, and only its answer is an error. */
+  async misreportedTap(phone, witness, step) {
+    phone.connection.intercept = (source, work) => {
+      const result = work();
+      if (source === "COMMIT") throw new Error("disk I/O error");
+      return result;
+    };
+    await STEPS.tap(phone, witness, step);
+    phone.mendDisk();
+  },
+  async unansweredTap(phone, witness, { type, statement, ms }) {
+    if (!witness.accepts(type)) return;
+    const tapMs = witness.nowMs;
+    phone.silenceStatement(statement + (ms % 2), { afterRunning: ms % 3 > 0 });
+    void phone.tap(type);
+    await phone.settle();
+    await STEPS.wait(phone, witness, { ms: 2000 + ms });
+    expect(phone.live.unsavedTap).toMatchObject({
+      type,
+      trouble: "unanswered",
+    });
+    await phone.stage.retry();
+    witness.record(type, tapMs);
+  },
+  async dismiss(phone, witness) {
+    await phone.stage.dismiss();
+    witness.failed = null;
+  },
   async retry(phone, witness) {
     await phone.stage.retry();
     if (witness.failed) witness.record(...witness.failed);
@@ -108,6 +145,7 @@ const STEPS = {
   async resumeAtPrompt(phone, witness) {
     phone.stage.enter();
     witness.isAtPrompt = false;
+    if (witness.failed?.[0] === "abort") witness.failed = null;
     const untilMs = witness.nowMs + 600;
     witness.deafUntil = { advance: untilMs, toggle: untilMs };
   },
@@ -125,6 +163,10 @@ const anyStep = fc.record({
     tap: 8,
     doubleTap: 3,
     failedTap: 3,
+    fullDisk: 1,
+    misreportedTap: 1,
+    unansweredTap: 1,
+    dismiss: 1,
     retry: 3,
     sleep: 2,
     kill: 1,
@@ -179,7 +221,7 @@ function expectAgreement(phone, witness) {
   });
 
   if (witness.status !== "running") return expect(phone.live).toBeNull();
-  const { timer, timeMs, readout, failedTap, awayMs } = phone.live;
+  const { timer, timeMs, readout, unsavedTap, awayMs } = phone.live;
   const current = witness.entries[witness.position];
   const phase = witness.isPaused ? "paused" : "running";
   // What is on screen dates from the last tick, so allow for the time since.
@@ -187,7 +229,7 @@ function expectAgreement(phone, witness) {
   expect({
     position: timer.position,
     phase: timer.phase,
-    failed: failedTap?.type,
+    failed: unsavedTap?.type,
     isAtPrompt: awayMs !== null,
     isFresh: sinceTickMs >= 0 && sinceTickMs < 1000,
     isOnTime: isNear(activeMsAt(timer, witness.nowMs), current?.ms ?? 0),
