@@ -59,6 +59,7 @@ const stage: Colors = {
 export const PALETTES = { light, dark, stage };
 
 export const OVERRUN_COLOR = "#FFB000";
+export const BREAK_COLOR = "#7FD4FF";
 export const PAUSED_COLOR = "#808080";
 
 export const FONTS = {

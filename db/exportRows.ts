@@ -1,7 +1,10 @@
 import { groupBy } from "@/lib/collections";
 import type { Pace } from "@/lib/pace";
 import type { EffectiveEntry } from "@/lib/records/history";
+import type { PerfEvent } from "@/lib/records/performance";
 import type { PlannedEntry } from "@/lib/records/setlist";
+import { reviewEntries } from "@/lib/review";
+import { replay } from "@/lib/timer/fold";
 import type { Sql } from "./database";
 import { listPerformances } from "./history";
 import { countingRows, readInPages } from "./pages";
@@ -36,8 +39,8 @@ export async function getAllSets(sql: Sql, pace: Pace) {
 }
 
 export async function getAllPerformances(sql: Sql, pace: Pace) {
-  const tick = await countingRows(sql, ["perfEntries"], pace);
-  return withEntries(
+  const tick = await countingRows(sql, ["perfEntries", "events"], pace);
+  const performances = withEntries(
     await listPerformances(sql, NO_LIMIT),
     await readInPages<EffectiveEntry>(
       sql,
@@ -47,4 +50,15 @@ export async function getAllPerformances(sql: Sql, pace: Pace) {
     ),
     (entry) => entry.performanceId,
   );
+  const eventsOf = groupBy(
+    await readInPages<PerfEvent>(sql, "events", ["performanceId", "seq"], tick),
+    (event) => event.performanceId,
+  );
+  return performances.map(({ entries, ...performance }) => {
+    const events = eventsOf.get(performance.id) ?? [];
+    return {
+      ...performance,
+      entries: reviewEntries(entries, events, replay(entries, events)),
+    };
+  });
 }

@@ -6,6 +6,7 @@ import type {
 } from "@/lib/records/history";
 import type { Correction } from "@/lib/records/performance";
 import { instantAfter } from "@/lib/records/revision";
+import { reviewEntries } from "@/lib/review";
 import type { Period, PeriodTotals } from "@/lib/stats";
 import type { Sql } from "./database";
 import { insertRows } from "./rows";
@@ -54,7 +55,13 @@ export async function getPerformanceDetail(
     [id],
   );
   const pausedSec = Math.round(timer.pausedMs / 1000);
-  return { ...summary, entries, events, corrections, pausedSec };
+  return {
+    ...summary,
+    entries: reviewEntries(entries, events, timer),
+    events,
+    corrections,
+    pausedSec,
+  };
 }
 
 export async function addCorrection(

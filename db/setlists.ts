@@ -16,7 +16,7 @@ import { deleteRowsOf, insertRows, updateRows } from "./rows";
 
 const SELECT_SETLISTS = `
   SELECT id, name, eventName, eventAt, venueName, venueNotes, targetSec,
-    createdAt, updatedAt
+    offStageBy, createdAt, updatedAt
   FROM setlists`;
 
 export function getAllSetlists(sql: Sql) {

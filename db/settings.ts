@@ -9,6 +9,7 @@ export async function getSettings(sql: Sql): Promise<Settings> {
   if (!row) throw new Error("The settings row is missing.");
   return {
     keepAwake: row.keepAwake === 1,
+    footPedal: row.footPedal === 1,
     diagnosticsOptIn: row.diagnosticsOptIn === 1,
     lastBackupAt: row.lastBackupAt as string | null,
   };

@@ -11,7 +11,7 @@ const SELECT_SONGS = `
   FROM songs`;
 
 const SELECT_SUMMARIES =
-  "SELECT id, title, artist, key, bpm, targetSec FROM songs";
+  "SELECT id, title, artist, key, bpm, cue, targetSec FROM songs";
 
 type SongRow = Omit<Song, "tags"> & { tags: string };
 

@@ -7,7 +7,9 @@ import type {
   Performance,
   Trail,
 } from "@/lib/records/performance";
-import { hasEnded, replay, type Move } from "@/lib/timer/fold";
+import { replay } from "@/lib/timer/fold";
+import { hasEnded, resultsOf } from "@/lib/timer/state";
+import type { Change } from "@/lib/timer/taps";
 import type { SavedCheckpoint } from "@/lib/timer/timeline";
 import type { Sql } from "./database";
 import { insertRows } from "./rows";
@@ -46,13 +48,11 @@ export async function getReplayedTrail(sql: Sql, id: string) {
   const trail = await getTrail(sql, id);
   try {
     if (!trail?.events.length) throw new Error("A performance has no events.");
-    return { ...trail, timer: replay(trail.entries, trail.events).state };
+    return { ...trail, timer: replay(trail.entries, trail.events) };
   } catch (error) {
     throw new DamagedData(messageOf(error));
   }
 }
-
-export type ReplayedTrail = Awaited<ReturnType<typeof getReplayedTrail>>;
 
 /** A backup may list events in any order; the guards take them in one. */
 const inSeqOrder = (events: PerfEvent[]) =>
@@ -90,29 +90,31 @@ export function checkpointStatement(id: string, now: SavedCheckpoint) {
     WHERE id = ${id} AND status = 'running'`;
 }
 
-/** An event, the rows that it changes and the checkpoint. */
+/** An event, and the checkpoint or, at the end, the results. They hold no user's text. */
 export function eventStatements(
-  { id, performanceId, seq, type, entryPosition, at, monoMs }: PerfEvent,
-  { result, state: { phase } }: Move,
+  { event, after: { timer } }: Change,
   now: SavedCheckpoint,
 ): Statement[] {
-  const statements = [
-    statement`INSERT INTO events
-      (id, performanceId, seq, type, entryPosition, at, monoMs) VALUES
-      (${id}, ${performanceId}, ${seq}, ${type}, ${entryPosition}, ${at}, ${monoMs})`,
-  ];
-  if (result) {
-    statements.push(statement`UPDATE perfEntries
-      SET outcome = ${result.outcome}, actualSec = ${result.actualSec}
-      WHERE performanceId = ${performanceId} AND position = ${result.position}`);
-  }
-  if (!hasEnded(phase)) {
-    return [...statements, checkpointStatement(performanceId, now)];
+  const { id, performanceId, seq, type, entryPosition, targetPosition } = event;
+  const insert = statement`INSERT INTO events
+    (id, performanceId, seq, type, entryPosition, targetPosition, at, monoMs)
+    VALUES (${id}, ${performanceId}, ${seq}, ${type}, ${entryPosition},
+      ${targetPosition}, ${event.at}, ${event.monoMs})`;
+  if (!hasEnded(timer.phase)) {
+    return [insert, checkpointStatement(performanceId, now)];
   }
   return [
-    ...statements,
-    statement`UPDATE performances SET status = ${phase}, endedAt = ${at}
+    insert,
+    statement`UPDATE perfEntries SET outcome = value ->> 'outcome',
+        actualSec = value ->> 'actualSec', playedOrder = value ->> 'playedOrder'
+      FROM json_each(${JSON.stringify(resultsOf(timer))})
+      WHERE performanceId = ${performanceId} AND position = value ->> 'position'`,
+    statement`UPDATE performances SET status = ${timer.phase}, endedAt = ${event.at}
       WHERE id = ${performanceId}`,
     statement`DELETE FROM checkpoint`,
   ];
 }
+
+/** An entry added on stage. Its `add` event must be the last in the trail. */
+export const insertAddedEntry = (sql: Sql, entry: PerfEntry) =>
+  insertRows(sql, "perfEntries", [entry]);

@@ -52,7 +52,7 @@ function stateOfApp() {
       activeElement.matches("input, textarea, select") &&
       activeElement.ariaLabel,
     isLocked: !!document.querySelector(
-      "[data-testid=stage] [aria-disabled=true]",
+      "main:has([data-testid$=-countdown]) [aria-disabled=true]:not([disabled])",
     ),
   });
 }

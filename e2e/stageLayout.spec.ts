@@ -37,7 +37,9 @@ function findFaults() {
       faults.push(`${name} leaves the screen`);
     }
     const mayShorten =
-      name === "stage-title" || part.closest("[data-testid=stage-next-line]");
+      name === "stage-title" ||
+      name === "button-detail" ||
+      part.closest("[data-testid=stage-next-line]");
     // Glyphs overhang a tight line a little; a hidden line is much more.
     const fontSize = parseFloat(getComputedStyle(part).fontSize);
     const isCut =
@@ -81,6 +83,13 @@ for (const [kind, text] of Object.entries(TEXTS)) {
       targetSec: 3600,
     };
     await app.performOnStillClock(Array(30).fill(song), { targetSec: 60 });
+    await app.pass(1);
+    await app.tap("Complete entry");
+    await app.tap("Pause");
+    await expect(app.button("Undo")).toBeVisible();
+    await expectFitEverywhere(app);
+    await app.pass(1);
+    await app.tap("Resume");
     await app.pass(3600 + 6000);
     await expect(app.id("stage-countdown")).toHaveText("+100:00");
     await expectFitEverywhere(app);
@@ -92,6 +101,57 @@ for (const [kind, text] of Object.entries(TEXTS)) {
     await expectFitEverywhere(app);
   });
 }
+
+test.describe("on a 12-hour phone", () => {
+  test.use({ locale: "en-US" });
+  test("nothing clips standing by, or after the last entry", async ({
+    app,
+    page,
+  }) => {
+    await page.clock.setFixedTime("2027-01-09T22:22:00Z");
+    await app.seed([3600], { offStageBy: "22:00" });
+    await app.open("/sets");
+    await app.press("Stand by");
+    await expect(app.id("stage-ends")).toHaveText("11:22 pm");
+    await expectFitEverywhere(app);
+    await app.press("Start performance", "Complete entry");
+    await expect(app.button("Encore")).toBeVisible();
+    await expectFitEverywhere(app);
+  });
+});
+
+test("after the countdown, the time over is the largest number", async ({
+  app,
+  page,
+}) => {
+  await app.performOnStillClock([240], { targetSec: 5400 });
+  await expect(app.id("stage-target")).toHaveText("-1:26:00");
+  for (const screen of [...SCREENS, { width: 390, height: 844 }]) {
+    await page.setViewportSize(screen);
+    await expect
+      .poll(
+        () =>
+          app
+            .id("stage")
+            .locator("[dir=auto]")
+            .evaluateAll((texts) =>
+              texts
+                .filter((text) => /^[+-]?\d+:\d\d/.test(text.textContent))
+                .map((text) => [
+                  parseFloat(text.style.fontSize),
+                  text.dataset.testid,
+                ])
+                .sort(([a], [b]) => b - a)
+                .slice(0, 2)
+                .map(([size, id]) =>
+                  innerHeight === 844 && size < 32 ? size : id,
+                ),
+            ),
+        `${screen.width} × ${screen.height}`,
+      )
+      .toEqual(["stage-countdown", "stage-target"]);
+  }
+});
 
 test("the countdown is large, ignores the text size, and nothing moves", async ({
   app,

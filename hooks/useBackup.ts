@@ -9,7 +9,7 @@ import { clock } from "@/platform/clock";
 import { shareFile } from "@/platform/files";
 import { safetyFolder } from "@/platform/safetyFolder";
 import { useAction } from "./useAction";
-import { useQuery, useQueryInSight } from "./useQuery";
+import { useQuery } from "./useQuery";
 import { useServices } from "./useServices";
 
 // Loaded on first use, to keep it off the launch path.
@@ -43,8 +43,7 @@ export type SafetyBackup = Awaited<
   ReturnType<typeof listSafetyBackups>
 >[number];
 
-export const useSafetyBackups = (isInSight: boolean) =>
-  useQueryInSight(isInSight, listSafetyBackups);
+export const useSafetyBackups = () => useQuery(listSafetyBackups);
 
 export function useShareSafetyBackup({ name, savedAtMs }: SafetyBackup) {
   return useAction("The safety backup could not be shared.", async () => {

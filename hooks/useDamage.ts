@@ -9,7 +9,7 @@ import { DATABASE_OFFSET } from "@/platform/databaseFiles";
 import { shareFile } from "@/platform/files";
 import { safetyFolder } from "@/platform/safetyFolder";
 import { useAction } from "./useAction";
-import { useQueryInSight } from "./useQuery";
+import { useQuery } from "./useQuery";
 import { useServices, type Services } from "./useServices";
 
 /** The damage that any query has met since this was mounted. */
@@ -58,7 +58,7 @@ const listSetAside = async () => setAsideFilesIn(await safetyFolder.list());
 
 export type SetAsideFile = Awaited<ReturnType<typeof listSetAside>>[number];
 
-export const useSetAsideFiles = () => useQueryInSight(true, listSetAside).data;
+export const useSetAsideFiles = () => useQuery(listSetAside).data;
 
 export function useShareSetAsideFile({ name, savedAtMs }: SetAsideFile) {
   return useAction("The file could not be shared.", async () => {

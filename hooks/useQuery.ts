@@ -1,9 +1,13 @@
-import { useEffect, useState } from "react";
-import { useIsFocused } from "expo-router";
+import { createContext, useContext, useEffect, useState } from "react";
 
 import type { Sql, SqlValue } from "@/db/database";
 import { messageOf } from "@/lib/errors";
 import { useServices } from "./useServices";
+
+/** False inside a screen that another one covers. */
+export const InSightContext = createContext(true);
+
+export const useIsInSight = () => useContext(InSightContext);
 
 export type Query<T> = {
   /** Undefined until the first answer; the last answer while another is due. */
@@ -18,12 +22,12 @@ type Read<Args extends SqlValue[], T> = (sql: Sql, ...args: Args) => Promise<T>;
  * Reads whenever it comes into sight, and after each write even out of sight,
  * so that a screen never comes back showing old rows. `read` must be a constant.
  */
-export function useQueryInSight<Args extends SqlValue[], T>(
-  isInSight: boolean,
+export function useQuery<Args extends SqlValue[], T>(
   read: Read<Args, T>,
   ...args: Args
 ): Query<T> {
   const { database } = useServices();
+  const isInSight = useIsInSight();
   const [answer, setAnswer] = useState<{ data?: T; error?: string }>({});
   const [attempt, setAttempt] = useState(0);
   const argsJson = JSON.stringify(args);
@@ -52,14 +56,6 @@ export function useQueryInSight<Args extends SqlValue[], T>(
     error: answer.error,
     retry: () => setAttempt(attempt + 1),
   };
-}
-
-/** A screen's query. */
-export function useQuery<Args extends SqlValue[], T>(
-  read: Read<Args, T>,
-  ...args: Args
-): Query<T> {
-  return useQueryInSight(useIsFocused(), read, ...args);
 }
 
 export type PagedQuery<Row> = Query<Row[]> & {

@@ -7,7 +7,6 @@ import { entryProblem } from "@/lib/input/entryRows";
 import { editsOfSaved, typedSetOf } from "@/lib/input/setEdits";
 import { setForm, withSavedEventAt } from "@/lib/input/setForm";
 import { toEntryDraft } from "@/lib/records/setlist";
-import type { ClockReading } from "@/lib/timer/timeline";
 import { clock } from "@/platform/clock";
 import { newId } from "@/platform/ids";
 import { useAction } from "./useAction";
@@ -15,6 +14,7 @@ import { useEntryRows } from "./useEntryRows";
 import { useForm } from "./useForm";
 import { useServices } from "./useServices";
 import { useSetDraft } from "./useSetDraft";
+import { useStart } from "./useStart";
 
 export type SetEditorState = ReturnType<typeof useSetEditor>;
 
@@ -62,12 +62,10 @@ export function useSetEditor(opened: SetToEdit | null, onLeave: () => void) {
   const save = useAction("The set could not be saved.", async () => {
     if (await store()) onLeave();
   });
-  const start = useAction(
-    "The performance could not be started. Retry counts from your first tap, and Start performance from now.",
-    async (pressed: ClockReading) => {
-      if (await store()) await stage.start(id, pressed);
-    },
-  );
+  const start = useStart(id, store);
+  const standBy = useAction("The stage could not be opened.", async () => {
+    if (await store()) await stage.standBy(id);
+  });
   const discard = useAction("The draft could not be discarded.", async () => {
     if (isEdited) await database.write((sql) => deleteDraft(sql, id));
     onLeave();
@@ -81,11 +79,13 @@ export function useSetEditor(opened: SetToEdit | null, onLeave: () => void) {
     failure:
       (hasBeenRefused ? problem : undefined) ??
       start.failure ??
+      standBy.failure ??
       save.failure ??
       discard.failure ??
       draftFailure,
     save: () => save.run(),
-    start: () => start.run(clock.read()),
+    start: start.run,
+    standBy: () => standBy.run(),
     discard: () => discard.run(),
   };
 }

@@ -28,7 +28,7 @@ export function useSetToEdit(id: string): Query<SetToEdit | null> {
 }
 
 export function useSetActions(id: string) {
-  const { database } = useServices();
+  const { database, stage } = useServices();
   const duplicate = useAction("The set could not be duplicated.", () =>
     database.write((sql) =>
       duplicateSetlist(sql, id, newId, clock.read().wallMs),
@@ -40,5 +40,8 @@ export function useSetActions(id: string) {
       await deleteDraft(sql, id);
     }),
   );
-  return { duplicate, remove };
+  const standBy = useAction("The stage could not be opened.", () =>
+    stage.standBy(id),
+  );
+  return { standBy, duplicate, remove };
 }

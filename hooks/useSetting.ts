@@ -6,7 +6,9 @@ import { useQuery } from "./useQuery";
 import { useServices } from "./useServices";
 
 /** An on/off setting. It flips at once, and flips back if the write fails. */
-export function useSetting(name: "keepAwake" | "diagnosticsOptIn") {
+export function useSetting(
+  name: "keepAwake" | "footPedal" | "diagnosticsOptIn",
+) {
   const { database } = useServices();
   const stored = useQuery(getSettings).data?.[name];
   const [chosen, setChosen] = useState<boolean>();

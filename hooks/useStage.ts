@@ -19,7 +19,6 @@ export function useLive<T>(select: (live: LiveGig) => T): T {
   });
 }
 
-/** The current entry, or the one `ahead` of it; undefined past the last. */
-export function useLiveEntry(ahead = 0) {
-  return useLive(({ entries, timer }) => entries[timer.position + ahead]);
-}
+/** Undefined past the last entry. */
+export const useCurrentEntry = () =>
+  useLive(({ entries, timer }) => entries[timer.current ?? -1]);

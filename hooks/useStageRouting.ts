@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { router, usePathname } from "expo-router";
 
 import { useServices } from "./useServices";
-import { useStageState } from "./useStage";
+import { useIsPerforming, useStageState } from "./useStage";
 
 const SUMMARY = "/history/performance";
 
@@ -11,13 +11,17 @@ export function useStageRouting() {
   const { stage } = useServices();
   const pathname = usePathname();
   const isOnStage = useStageState((state) => state.isOnStage);
+  const isPerforming = useIsPerforming();
   const endedId = useStageState((state) => state.endedId);
 
   useEffect(() => {
     if (isOnStage) {
       if (pathname !== "/stage") router.push("/stage");
     } else if (endedId === null) {
-      if (pathname === "/stage") router.dismissTo("/sets");
+      if (pathname !== "/stage") return;
+      // After standing by, back to where that was chosen.
+      if (!isPerforming && router.canGoBack()) router.back();
+      else router.dismissTo("/sets");
     } else if (pathname === SUMMARY) {
       router.setParams({ id: endedId });
       stage.forgetEnded();
@@ -28,5 +32,5 @@ export function useStageRouting() {
         { withAnchor: true },
       );
     }
-  }, [stage, pathname, isOnStage, endedId]);
+  }, [stage, pathname, isOnStage, isPerforming, endedId]);
 }

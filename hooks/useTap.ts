@@ -1,19 +1,22 @@
 import { isLocked } from "@/lib/timer/tapLocks";
-import type { TapType } from "@/lib/timer/taps";
+import type { TapType, Wish } from "@/lib/timer/taps";
 import { useServices } from "./useServices";
 import { useLive } from "./useStage";
 
-/** A stage button's state. Its tap carries the `seq` that is on screen. */
-export function useTap(type: TapType) {
+export const useIsLocked = (type: TapType) =>
+  useLive(
+    (live) =>
+      live.unsavedTap?.trouble === "unanswered" ||
+      isLocked(live, type, live.timeMs),
+  );
+
+/**
+ * A tap carries the `seq` that is on screen. It resolves to false if it was
+ * ignored, and otherwise once it is saved or has failed.
+ */
+export function useTap() {
   const { stage } = useServices();
   const seq = useLive((live) => live.timer.seq);
-  return {
-    isLocked: useLive(
-      (live) =>
-        live.unsavedTap?.trouble === "unanswered" ||
-        isLocked(live.locks, type, live.timeMs),
-    ),
-    onPress: ({ heldMs }: { heldMs: number | null }) =>
-      void stage.tap(type, seq, heldMs ?? 0),
-  };
+  return (wish: Wish, press?: { heldMs: number | null }) =>
+    stage.tap(wish, seq, press?.heldMs ?? 0);
 }

@@ -26,6 +26,9 @@ export function formatTimeOfDay(wallMs: number): string {
 export const formatClockTime = (time: string) =>
   withHabit(Number(time.slice(0, 2)), time.slice(2));
 
+export const formatWithAmPm = (time: string) =>
+  withAmPm(Number(time.slice(0, 2)), time.slice(2));
+
 export function formatTimestamp(iso: string): string {
   const local = dayjs(iso);
   return withHabit(local.hour(), local.format(":mm:ss"));

@@ -2,8 +2,11 @@ import { createStore } from "zustand/vanilla";
 
 import type { Database } from "@/db/database";
 import { toIso } from "@/lib/format";
-import { hasEnded } from "@/lib/timer/fold";
+import { curfewAt } from "@/lib/timer/curfew";
+import { unstarted } from "@/lib/timer/fold";
 import { readoutAt, type Readout } from "@/lib/timer/readout";
+import { snapshotSet } from "@/lib/timer/snapshot";
+import { hasEnded } from "@/lib/timer/state";
 import {
   isLocked,
   lockAfter,
@@ -11,7 +14,7 @@ import {
   nextUnlockMs,
   type TapLocks,
 } from "@/lib/timer/tapLocks";
-import type { TapType } from "@/lib/timer/taps";
+import type { SavedGig, Wish } from "@/lib/timer/taps";
 import {
   advance,
   afterLaunch,
@@ -25,14 +28,10 @@ import {
   commitCheckpoint,
   commitStart,
   loadRunning,
+  loadSetToPlay,
   loadTrail,
 } from "./stageWrites";
-import {
-  createTapWriter,
-  type SavedGig,
-  type TapWriter,
-  type UnsavedTap,
-} from "./tapWriter";
+import { createTapWriter, type TapWriter, type UnsavedTap } from "./tapWriter";
 import { createTicker, type Ticker } from "./ticker";
 
 type Gig = SavedGig & {
@@ -40,6 +39,8 @@ type Gig = SavedGig & {
   unsavedTap: UnsavedTap | null;
   /** How long the app was away; set while the restore prompt is up. */
   awayMs: number | null;
+  /** Until the start, a curfew is only a time of day. */
+  standbyCurfew?: string | null;
 };
 
 export type LiveGig = Gig & {
@@ -71,12 +72,18 @@ export function createStageStore(
   }));
   let session: { gig: Gig; ticker: Ticker; writer: TapWriter } | null = null;
 
+  const isStandingBy = () => session?.gig.timer.phase === "unstarted";
+  const isStarted = () => session !== null && !isStandingBy();
+
   function publish(gig: Gig, now: Checkpoint): number {
     const { entries, performance, timer, locks } = gig;
-    const timeMs = wholeMs(now);
-    const readout = readoutAt(entries, performance.targetSec, timer, timeMs);
-    state.setState({ live: { ...gig, readout, timeMs, wallMs: now.wallMs } });
-    return Math.min(readout.changesAtMs, nextUnlockMs(locks, timeMs));
+    const moment = { timeMs: wholeMs(now), wallMs: now.wallMs };
+    const slot = gig.standbyCurfew
+      ? { ...performance, offStageAt: curfewAt(gig.standbyCurfew, now.wallMs) }
+      : performance;
+    const readout = readoutAt(entries, slot, timer, moment);
+    state.setState({ live: { ...gig, readout, ...moment } });
+    return Math.min(readout.changesAtMs, nextUnlockMs(locks, moment.timeMs));
   }
 
   function update(change: Partial<Gig>) {
@@ -90,7 +97,7 @@ export function createStageStore(
     session = null;
   }
 
-  function show(saved: SavedGig, { type }: { type: TapType }) {
+  function show(saved: SavedGig, { type }: Wish) {
     if (!session) return;
     if (hasEnded(saved.timer.phase)) {
       close();
@@ -98,8 +105,8 @@ export function createStageStore(
       return state.setState({ live: null, isOnStage: false, endedId });
     }
     const { gig, ticker } = session;
-    const hasEntryChanged = saved.timer.position !== gig.timer.position;
-    const locks = lockAfter(gig.locks, type, wholeMs(ticker.sample()));
+    const hasEntryChanged = saved.timer.current !== gig.timer.current;
+    const locks = lockAfter(gig, type, wholeMs(ticker.sample()));
     update({ ...saved, locks, unsavedTap: null });
     if (hasEntryChanged) onEntryChanged();
   }
@@ -107,20 +114,27 @@ export function createStageStore(
   function open(
     { performance, entries, timer }: SavedGig,
     from: Checkpoint,
-    awayMs: number | null,
+    extras: Partial<Pick<Gig, "awayMs" | "standbyCurfew">> = {},
   ) {
     close();
     const saved = { performance, entries, timer };
     const locks = lockAll(wholeMs(from));
-    const gig: Gig = { ...saved, locks, unsavedTap: null, awayMs };
+    const gig: Gig = {
+      ...saved,
+      locks,
+      unsavedTap: null,
+      awayMs: null,
+      ...extras,
+    };
     const ticker = createTicker({
       clock,
       from,
       onTick: (now) => publish(gig, now),
-      save: (now) =>
-        commitCheckpoint(database, performance.id, now).then(
-          writer.settleDoubt,
-        ),
+      async save(now) {
+        if (isStandingBy()) return;
+        await commitCheckpoint(database, performance.id, now);
+        writer.settleDoubt();
+      },
     });
     const writer: TapWriter = createTapWriter({
       database,
@@ -140,7 +154,7 @@ export function createStageStore(
     const running = await loadRunning(database);
     if (!running) return;
     const now = afterLaunch(running.saved, clock.read());
-    open(running.trail, now, now.timeMs - running.saved.timeMs);
+    open(running.trail, now, { awayMs: now.timeMs - running.saved.timeMs });
   }
 
   return {
@@ -150,34 +164,46 @@ export function createStageStore(
 
     /** Reads the trail afresh, keeping the timeline. */
     async rebuild() {
-      if (!session) return;
+      if (!session || isStandingBy()) return;
       const trail = await loadTrail(database, session.gig.performance.id);
-      if (session) open(trail, session.ticker.sample(), session.gig.awayMs);
+      if (session)
+        open(trail, session.ticker.sample(), { awayMs: session.gig.awayMs });
+    },
+
+    /** Opens the stage on a set that has not begun. Nothing is written. */
+    async standBy(setId: string) {
+      const set = await loadSetToPlay(database, setId);
+      const now = clock.read();
+      const { performance, entries } = snapshotSet(set, now.wallMs, newId);
+      const gig = { performance, entries, timer: unstarted(entries) };
+      open(gig, { ...now, timeMs: 0 }, { standbyCurfew: set.offStageBy });
     },
 
     async start(setId: string, pressed: ClockReading) {
       try {
         const trail = await commitStart(database, setId, pressed.wallMs);
         const now = advance({ ...pressed, timeMs: 0 }, clock.read(), true);
-        open(trail, now, null);
+        open(trail, now);
       } catch (error) {
-        if (session) throw error;
+        if (isStarted()) throw error;
         // This start, or an earlier one, may have been saved unconfirmed.
         await restore().catch(() => {});
-        if (!state.getState().live) throw error;
+        if (!isStarted()) throw error;
       }
     },
 
     /** `seq` is the one on screen. A lock judges a touch by when it began. */
-    async tap(type: TapType, seq: number, heldMs = 0) {
-      if (!session) return;
+    async tap(wish: Wish, seq: number, heldMs = 0) {
+      if (!session) return false;
       const now = session.ticker.sample();
       const monoMs = wholeMs(now);
-      const { locks, awayMs, timer } = session.gig;
-      if (seq !== timer.seq || (awayMs !== null && type !== "abort")) return;
-      if (isLocked(locks, type, monoMs - heldMs)) return;
+      const { type } = wish;
+      const { awayMs, timer } = session.gig;
+      if (seq !== timer.seq || (awayMs !== null && type !== "abort"))
+        return false;
+      if (isLocked(session.gig, type, monoMs - heldMs)) return false;
       const at = toIso(now.wallMs);
-      await session.writer.write({ id: newId(), type, monoMs, at });
+      return session.writer.write({ ...wish, id: newId(), monoMs, at });
     },
 
     retry: async () => session?.writer.retry(),
@@ -194,7 +220,11 @@ export function createStageStore(
       state.setState({ isOnStage: true });
     },
 
-    leave: () => state.setState({ isOnStage: false }),
+    leave() {
+      if (isStandingBy()) close();
+      state.setState({ isOnStage: false, ...(!session && { live: null }) });
+    },
+
     forgetEnded: () => state.setState({ endedId: null }),
   };
 }

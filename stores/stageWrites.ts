@@ -1,5 +1,5 @@
 // The transactions behind the stage.
-import type { Database } from "@/db/database";
+import type { Database, Sql } from "@/db/database";
 import { getSetPlan } from "@/db/setlists";
 import {
   checkpointStatement,
@@ -7,14 +7,14 @@ import {
   findRunningId,
   getCheckpoint,
   getReplayedTrail,
+  insertAddedEntry,
   insertPerformances,
 } from "@/db/trail";
 import { Refusal } from "@/lib/errors";
-import { toIso } from "@/lib/format";
-import type { Performance } from "@/lib/records/performance";
-import { hasEnded, replay, type Move, type TimerState } from "@/lib/timer/fold";
+import { replay } from "@/lib/timer/fold";
 import { snapshotSet } from "@/lib/timer/snapshot";
-import type { Tap } from "@/lib/timer/taps";
+import { hasEnded } from "@/lib/timer/state";
+import type { Change } from "@/lib/timer/taps";
 import type { SavedCheckpoint } from "@/lib/timer/timeline";
 import { newId } from "@/platform/ids";
 
@@ -35,14 +35,21 @@ export function loadRunning(database: Database) {
 export const loadTrail = (database: Database, id: string) =>
   database.read((sql) => getReplayedTrail(sql, id));
 
+async function getSetToPlay(sql: Sql, setId: string) {
+  if (await findRunningId(sql)) {
+    throw new Refusal("Another performance is still running.");
+  }
+  const set = await getSetPlan(sql, setId);
+  if (!set?.entries.length) throw new Refusal("This set has no entries.");
+  return set;
+}
+
+export const loadSetToPlay = (database: Database, setId: string) =>
+  database.read((sql) => getSetToPlay(sql, setId));
+
 export function commitStart(database: Database, setId: string, wallMs: number) {
   return database.write(async (sql) => {
-    if (await findRunningId(sql)) {
-      throw new Refusal("Another performance is still running.");
-    }
-    const set = await getSetPlan(sql, setId);
-    if (!set?.entries.length) throw new Refusal("This set has no entries.");
-    const trail = snapshotSet(set, toIso(wallMs), newId);
+    const trail = snapshotSet(await getSetToPlay(sql, setId), wallMs, newId);
     await insertPerformances(sql, {
       performances: [trail.performance],
       perfEntries: trail.entries,
@@ -52,26 +59,23 @@ export function commitStart(database: Database, setId: string, wallMs: number) {
     await sql.execAsync(
       checkpointStatement(trail.performance.id, { timeMs: 0, wallMs }),
     );
-    return { ...trail, timer: replay(trail.entries, trail.events).state };
+    return { ...trail, timer: replay(trail.entries, trail.events) };
   });
 }
 
-export function commitEvent(
+export function commitChange(
   database: Database,
-  { performance, timer }: { performance: Performance; timer: TimerState },
-  tap: Tap,
-  move: Move,
+  change: Change,
   now: SavedCheckpoint,
 ) {
-  const event = {
-    ...tap,
-    performanceId: performance.id,
-    seq: timer.seq,
-    entryPosition: move.entryPosition,
-  };
-  return database.writeAtOnce(eventStatements(event, move, now), {
-    isQuiet: !hasEnded(move.state.phase),
-  });
+  const { added, after } = change;
+  const statements = eventStatements(change, now);
+  const options = { isQuiet: !hasEnded(after.timer.phase) };
+  if (!added) return database.writeAtOnce(statements, options);
+  return database.write(async (sql) => {
+    await sql.execAsync(statements.join(";\n"));
+    await insertAddedEntry(sql, added);
+  }, options);
 }
 
 export function commitCheckpoint(

@@ -1,15 +1,16 @@
 import { PATIENCE_MS } from "@/db/connection";
 import type { Database } from "@/db/database";
-import type { ReplayedTrail } from "@/db/trail";
 import { UnknownOutcome } from "@/lib/errors";
-import { move } from "@/lib/timer/fold";
-import { isStillMeant, type Tap } from "@/lib/timer/taps";
+import {
+  changeOf,
+  isStillMeant,
+  type SavedGig,
+  type Tap,
+} from "@/lib/timer/taps";
 import type { Checkpoint } from "@/lib/timer/timeline";
 import type { Clock } from "@/platform/clock";
-import { commitEvent, loadTrail } from "./stageWrites";
-
-/** What is saved of a performance. */
-export type SavedGig = Omit<ReplayedTrail, "events">;
+import { newId } from "@/platform/ids";
+import { commitChange, loadTrail } from "./stageWrites";
 
 /** A tap that is not on screen, kept with its own time for Retry. */
 export type UnsavedTap = Tap & { trouble: "failed" | "unanswered" | "unknown" };
@@ -68,11 +69,11 @@ export function createTapWriter(options: Options) {
 
   async function commit(tap: Tap): Promise<void> {
     const [before, wasInDoubt] = [gig, isInDoubt];
-    const next = move(before.entries, before.timer, tap);
-    if (!next) return;
+    const change = changeOf(before, tap, newId);
+    if (!change) return;
     try {
-      await commitEvent(database, before, tap, next, now());
-      adopt({ ...before, timer: next.state }, tap);
+      await commitChange(database, change, now());
+      adopt(change.after, tap);
     } catch (error) {
       // An earlier tap, thought lost, may have taken this one's place.
       const events = await catchUp().catch(() => null);
@@ -91,8 +92,9 @@ export function createTapWriter(options: Options) {
     }
   }
 
+  /** Resolves to false if another tap was still being written. */
   async function write(tap: Tap) {
-    if (writing) return;
+    if (writing) return false;
     const cancelWake = clock.wakeAfter(PATIENCE_MS, () =>
       setUnsaved({ ...tap, trouble: "unanswered" }),
     );
@@ -102,6 +104,7 @@ export function createTapWriter(options: Options) {
       if (unsaved?.trouble === "unanswered") setUnsaved(null);
     });
     await writing;
+    return true;
   }
 
   async function stopWaiting() {

@@ -18,3 +18,11 @@ jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-navigation-bar", () => ({
   NavigationBar: { setStyle: jest.fn() },
 }));
+// The library's own JavaScript runs, on a stand-in for its native module.
+jest.mock("../node_modules/expo-key-event/build/ExpoKeyEventModule", () => {
+  const { EventEmitter } = jest.requireActual("expo");
+  return Object.assign(new EventEmitter(), {
+    startListening: jest.fn(),
+    stopListening: jest.fn(),
+  });
+});

@@ -33,6 +33,9 @@ class File {
   constructor(...parts) {
     this.uri = join(parts);
   }
+  get exists() {
+    return files.has(this.uri);
+  }
   get name() {
     return this.uri.split("/").at(-1);
   }

@@ -1,11 +1,13 @@
 // Seeded, realistic data for tests and the bench.
 import { toIso } from "@/lib/format";
 import type { Payload } from "@/lib/records/payload";
-import type { EventType, Trail } from "@/lib/records/performance";
+import type { Trail } from "@/lib/records/performance";
 import type { PlannedEntry, SetPlan } from "@/lib/records/setlist";
 import type { Song } from "@/lib/records/song";
-import { hasEnded, move, replay, type TimerState } from "@/lib/timer/fold";
+import { replay } from "@/lib/timer/fold";
 import { snapshotSet } from "@/lib/timer/snapshot";
+import { hasEnded, resultsOf, type TimerState } from "@/lib/timer/state";
+import { changeOf, type Wish } from "@/lib/timer/taps";
 
 export type Size = { songs: number; sets: number; performances: number };
 export type Track = Pick<Song, "title" | "artist" | "tags" | "targetSec">;
@@ -95,6 +97,7 @@ export class Generator {
       venueName: this.words(2),
       venueNotes: null,
       targetSec: 6900,
+      offStageBy: null,
       ...this.stamps(),
       entries,
     };
@@ -104,43 +107,39 @@ export class Generator {
   perform(
     set: SetPlan,
     startMs: number,
-    next: (state: TimerState) => [EventType, number] | null,
+    next: (state: TimerState) => [Wish["type"], number] | null,
   ): Trail {
-    const trail = snapshotSet(set, toIso(startMs), this.id);
+    const trail = snapshotSet(set, startMs, this.id);
     const { performance, entries, events } = trail;
-    let { state } = replay(entries, events);
-    for (let step; !hasEnded(state.phase) && (step = next(state));) {
-      const [type, monoMs] = [step[0], state.lastEventMs + step[1]];
-      const moved = move(entries, state, { type, monoMs });
-      if (!moved) throw new Error(`${type} is not allowed`);
-      const at = toIso(startMs + monoMs);
-      events.push({
-        id: this.id(),
-        performanceId: performance.id,
-        seq: state.seq,
-        type,
-        entryPosition: moved.entryPosition,
-        at,
-        monoMs,
-      });
-      Object.assign(entries[state.position] ?? {}, moved.result);
-      state = moved.state;
-      if (hasEnded(state.phase)) {
-        Object.assign(performance, { status: state.phase, endedAt: at });
-      }
+    let timer = replay(entries, events);
+    for (let step; !hasEnded(timer.phase) && (step = next(timer));) {
+      const [type, monoMs] = [step[0], timer.lastEventMs + step[1]];
+      const tap = { id: this.id(), type, monoMs, at: toIso(startMs + monoMs) };
+      const change = changeOf({ ...trail, timer }, tap, this.id);
+      if (!change) throw new Error(`${type} is not allowed`);
+      events.push(change.event);
+      ({ timer } = change.after);
+    }
+    if (!hasEnded(timer.phase)) return trail;
+    Object.assign(performance, {
+      status: timer.phase,
+      endedAt: timer.lastEventAt,
+    });
+    for (const result of resultsOf(timer)) {
+      Object.assign(entries[result.position] ?? {}, result);
     }
     return trail;
   }
 
   gig(set: SetPlan, startMs: number): Trail {
-    return this.perform(set, startMs, ({ phase, position }) => {
+    return this.perform(set, startMs, ({ phase, current }) => {
       if (phase === "done") return ["finish", 4000];
       if (phase === "paused") return ["resume", this.below(90_000)];
       const luck = this.below(250);
       if (luck < 1) return ["abort", 30_000];
       if (luck < 9) return ["skip", 3000];
       if (luck < 20) return ["pause", 2000];
-      const plannedMs = (set.entries[position]?.durationSec ?? 0) * 1000;
+      const plannedMs = (set.entries[current ?? -1]?.durationSec ?? 0) * 1000;
       return [
         "complete_entry",
         Math.round(plannedMs * 0.9) + this.below(70_000),

@@ -1,5 +1,6 @@
 import Sqlite from "better-sqlite3";
 
+import { requestedSong } from "@/lib/stage/runningOrder";
 import { createStageStore } from "@/stores/stageStore";
 import { NOW, saveFriday } from "./records";
 import { openTestDatabase } from "./sqlite";
@@ -14,10 +15,13 @@ export class Phone {
     this.wallMs = wallMs;
   }
 
-  static async performing(plannedSec, { targetSec = null, wallMs = NOW } = {}) {
+  static async performing(
+    plannedSec,
+    { targetSec = null, offStageBy = null, wallMs = NOW } = {},
+  ) {
     const phone = new Phone(wallMs);
     await phone.launch();
-    await saveFriday(phone.database, plannedSec, targetSec);
+    await saveFriday(phone.database, plannedSec, targetSec, offStageBy);
     await phone.start();
     return phone;
   }
@@ -63,8 +67,12 @@ export class Phone {
     await this.settle();
   }
 
-  async tap(type) {
-    await this.stage.tap(type, this.live?.timer.seq ?? 0);
+  async tap(type, { position, plannedSec = 200 } = {}) {
+    const song =
+      type === "add"
+        ? { ...requestedSong("It's a; request\n"), plannedSec }
+        : undefined;
+    await this.stage.tap({ type, position, song }, this.live?.timer.seq ?? 0);
     await this.settle();
   }
 
@@ -177,8 +185,11 @@ export class Phone {
         "SELECT outcome, actualSec FROM perfEntries ORDER BY position",
       ),
       trail: this.rows(
-        "SELECT type, entryPosition, monoMs FROM events ORDER BY seq",
-      ),
+        "SELECT type, entryPosition, monoMs, targetPosition FROM events ORDER BY seq",
+      ).map((row) => (row[3] === null ? row.slice(0, 3) : row)),
+      played: this.rows(
+        "SELECT position FROM perfEntries WHERE playedOrder >= 0 ORDER BY playedOrder",
+      ).flat(),
     };
   }
 }

@@ -24,6 +24,7 @@ export const setDraft = (id, songIds, fields = {}) => ({
   venueName: null,
   venueNotes: null,
   targetSec: null,
+  offStageBy: null,
   entries: songIds.map((songId, index) => ({
     id: `${id} entry ${index}`,
     kind: "song",
@@ -35,13 +36,22 @@ export const setDraft = (id, songIds, fields = {}) => ({
 });
 
 /** Saves the set "Friday", with "Song 1", "Song 2"… of these lengths. */
-export function saveFriday(database, plannedSec, targetSec = null) {
+export function saveFriday(
+  database,
+  plannedSec,
+  targetSec = null,
+  offStageBy = null,
+) {
   return database.write(async (sql) => {
     const songs = plannedSec.map((sec, index) =>
       songDraft(`Song ${index + 1}`, { targetSec: sec }),
     );
     for (const song of songs) await saveSong(sql, song, NOW);
     const songIds = songs.map(({ id }) => id);
-    await saveSetlist(sql, setDraft("Friday", songIds, { targetSec }), NOW);
+    await saveSetlist(
+      sql,
+      setDraft("Friday", songIds, { targetSec, offStageBy }),
+      NOW,
+    );
   });
 }

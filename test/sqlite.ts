@@ -7,7 +7,7 @@ import { prepareConnection } from "@/db/prepare";
  * Real SQLite behind expo-sqlite's interface. `intercept` wraps each statement,
  * so that a test can make the disk fail before or after it.
  */
-function connect(raw) {
+export function connect(raw) {
   const call = async (source, work) => {
     try {
       return await connection.intercept(source, work);

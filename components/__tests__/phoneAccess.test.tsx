@@ -20,6 +20,7 @@ import { layOutStage } from "@/lib/stage/layout";
 
 jest.mock("@/hooks/useServices", () => ({ useServices: () => ({}) }));
 jest.mock("@/hooks/useStage", () => ({
+  useCurrentEntry: () => undefined,
   useLive: (select) =>
     select({
       timer: { phase: "running" },

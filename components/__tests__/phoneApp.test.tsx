@@ -26,6 +26,10 @@ import { files } from "@/test/fakeFileSystem";
 import { saveFriday } from "@/test/records";
 import { openTestDatabase } from "@/test/sqlite";
 
+const keyModule = jest.requireMock(
+  "../../node_modules/expo-key-event/build/ExpoKeyEventModule",
+);
+
 let device, appStateListeners;
 
 beforeEach(async () => {
@@ -282,4 +286,43 @@ test("Start afresh sets a damaged database aside, with its log", async () => {
     "file:///documents/safety-backups/damaged-1.db-wal setlist.db-wal",
     "file:///documents/safety-backups/damaged-1.db setlist.db",
   ]);
+});
+
+const KEY_CODES = {
+  ios: { right: "79", pageUp: "75" },
+  android: { right: "22", pageUp: "92" },
+}[Platform.OS];
+
+async function stomp(key, repeat = false) {
+  await act(async () =>
+    keyModule.emit("onKeyPress", { key: KEY_CODES[key], repeat }),
+  );
+  await pass(1000);
+}
+
+test("with Foot pedal off, nothing listens for keys", async () => {
+  await startFriday();
+  await stomp("right");
+  expect(shown("stage-title")).toHaveTextContent("Song 1");
+  expect(keyModule.startListening).not.toHaveBeenCalled();
+});
+
+test("a pedal completes and undoes, counts once when held, and keeps the focus", async () => {
+  await saveSetting(device.connection, "footPedal", true);
+  await startFriday();
+  await stomp("right");
+  await stomp("right", true);
+  expect(shown("stage-title")).toHaveTextContent("Song 2");
+  expect(keyModule.startListening).toHaveBeenCalledTimes(
+    Platform.OS === "android" ? 3 : 1,
+  );
+  await stomp("pageUp");
+  expect(shown("stage-title")).toHaveTextContent("Song 1");
+
+  await press("Running order");
+  await stomp("right");
+  keyModule.startListening.mockClear();
+  await press("Close");
+  expect(shown("stage-title")).toHaveTextContent("Song 1");
+  expect(keyModule.startListening).toHaveBeenCalledTimes(1);
 });

@@ -12,12 +12,12 @@ import { Caption, Text } from "@/components/ui/text";
 import { useCorrectionEditor } from "@/hooks/useHistory";
 import { formatDuration } from "@/lib/format";
 import { correctionForm } from "@/lib/input/correctionForm";
-import type { EffectiveEntry } from "@/lib/records/history";
+import type { ReviewedEntry } from "@/lib/records/history";
 
-type Props = { entries: EffectiveEntry[]; onClose(): void };
+type Props = { entries: ReviewedEntry[]; onClose(): void };
 
 export function CorrectionSheet({ entries, onClose }: Props) {
-  const [chosen, setChosen] = useState<EffectiveEntry | null>(null);
+  const [chosen, setChosen] = useState<ReviewedEntry | null>(null);
   const { form, save } = useCorrectionEditor(onClose);
   return (
     <Sheet
@@ -66,11 +66,11 @@ export function CorrectionSheet({ entries, onClose }: Props) {
   );
 }
 
-function EntryLine({ entry }: { entry: EffectiveEntry }) {
+function EntryLine({ entry }: { entry: ReviewedEntry }) {
   return (
     <Row gap={12}>
       <Text variant="strong" style={{ flex: 1 }}>
-        {entry.position + 1}. {entry.title}
+        {entry.number}. {entry.title}
       </Text>
       <Text variant="mono">{formatDuration(entry.effectiveSec ?? 0)}</Text>
     </Row>

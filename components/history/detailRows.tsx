@@ -6,21 +6,21 @@ import { formatDate, formatTimestamp } from "@/lib/dates";
 import { formatDuration } from "@/lib/format";
 import {
   EVENT_WORDS,
-  OUTCOME_WORDS,
-  type EffectiveEntry,
+  outcomeInWords,
+  type ReviewedEntry,
 } from "@/lib/records/history";
 import type { Correction, PerfEvent } from "@/lib/records/performance";
 
-export function EntryResult({ entry }: { entry: EffectiveEntry }) {
+export function EntryResult({ entry }: { entry: ReviewedEntry }) {
   const { actualSec, effectiveSec, correctedAt } = entry;
   return (
     <Card testID="performance-entry">
       <CardBody>
         <Row align="flex-start">
           <Text variant="strong" style={{ flex: 1 }}>
-            {entry.position + 1}. {entry.title}
+            {entry.number}. {entry.title}
           </Text>
-          <Caption>{OUTCOME_WORDS[entry.outcome]}</Caption>
+          <Caption>{outcomeInWords(entry)}</Caption>
         </Row>
         <Row wraps>
           <Figure label="Planned" value={formatDuration(entry.plannedSec)} />

@@ -14,6 +14,7 @@ import { Caption, Heading, Text } from "@/components/ui/text";
 import { useDeletePerformance } from "@/hooks/useHistory";
 import { formatDuration } from "@/lib/format";
 import type { PerformanceDetail } from "@/lib/records/history";
+import { subjectOf } from "@/lib/review";
 import { CorrectionSheet } from "./correctionSheet";
 import { CorrectionCard, EntryResult, EventLine } from "./detailRows";
 import { PerformanceLine } from "./performanceLine";
@@ -26,6 +27,9 @@ export function PerformanceView({ detail }: { detail: PerformanceDetail }) {
   const [isCorrecting, setIsCorrecting] = useState(false);
   const remove = useDeletePerformance(detail.id);
   const played = entries.filter((entry) => entry.actualSec !== null);
+  const titles = new Map(
+    entries.map(({ position, title }) => [position, title]),
+  );
   const heading = (title: string) => (
     <Heading key={title} style={{ paddingTop: 12 }}>
       {title}
@@ -48,7 +52,7 @@ export function PerformanceView({ detail }: { detail: PerformanceDetail }) {
       <EventLine
         key={event.id}
         event={event}
-        title={entries[event.entryPosition ?? -1]?.title}
+        title={titles.get(subjectOf(event, events) ?? -1)}
       />
     )),
   ];

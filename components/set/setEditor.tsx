@@ -69,6 +69,7 @@ export function SetEditor({ opened }: { opened: SetToEdit | null }) {
           rows={entries.rows}
           target={form.values.targetSec}
           onStart={editor.start}
+          onStandBy={editor.standBy}
         />
       </EditorScreen>
       {sheet === "song" && (

@@ -4,6 +4,8 @@ import { Heading } from "@/components/ui/text";
 import type { SetEditorState } from "@/hooks/useSetEditor";
 import { durationInWords } from "@/lib/format";
 import {
+  curfewAsPm,
+  curfewEcho,
   dateEcho,
   targetAsHours,
   timeEcho,
@@ -14,17 +16,32 @@ type Props = Pick<SetEditorState, "form">;
 
 export function SetFields({ form }: Props) {
   const target = form.field("targetSec");
+  const curfew = form.field("offStageBy");
   const hoursSec = targetAsHours(target.value);
   return (
     <Column gap={14} style={{ paddingBottom: 8 }}>
       <Field label="Name" {...form.field("name")} />
-      <DurationField
-        label="Target time"
-        placeholder="Your slot, in minutes"
-        schema={typedTarget}
-        offer={hoursSec === null ? undefined : durationInWords(hoursSec)}
-        {...target}
-      />
+      <Row gap={12} align="flex-start">
+        <Column fills>
+          <DurationField
+            label="Target time"
+            placeholder="Minutes"
+            schema={typedTarget}
+            offer={hoursSec === null ? undefined : durationInWords(hoursSec)}
+            {...target}
+          />
+        </Column>
+        <Column fills>
+          <Field
+            label="Off stage by"
+            placeholder="HH:MM"
+            autoCorrect={false}
+            echo={curfewEcho(curfew.value)}
+            offer={curfewAsPm(curfew.value)}
+            {...curfew}
+          />
+        </Column>
+      </Row>
       <Heading>Running order</Heading>
     </Column>
   );

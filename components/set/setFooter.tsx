@@ -17,11 +17,13 @@ type Props = {
   rows: EntryRow[];
   target: string;
   onStart(): void;
+  onStandBy(): void;
 };
 
-export function SetFooter({ setId, rows, target, onStart }: Props) {
+export function SetFooter({ setId, rows, target, onStart, onStandBy }: Props) {
   const { card, border } = useColors();
   const running = useStageState(({ live }) => live?.performance);
+  const canPlay = rows.length > 0 && running === undefined;
   const totalSec = plannedTotalSec(rows);
   const targetSec = typedTarget.safeParse(target).data;
   return (
@@ -46,13 +48,23 @@ export function SetFooter({ setId, rows, target, onStart }: Props) {
           />
         ) : null}
       </Row>
-      <Button
-        label="Start performance"
-        icon={Play}
-        variant="secondary"
-        disabled={rows.length === 0 || running !== undefined}
-        onPress={onStart}
-      />
+      <Row>
+        <Button
+          label="Stand by"
+          variant="outline"
+          disabled={!canPlay}
+          onPress={onStandBy}
+        />
+        <Button
+          style={styles.start}
+          size="small"
+          label="Start performance"
+          icon={Play}
+          variant="secondary"
+          disabled={!canPlay}
+          onPress={onStart}
+        />
+      </Row>
       {running && (
         <Caption>
           {running.setId === setId
@@ -65,5 +77,6 @@ export function SetFooter({ setId, rows, target, onStart }: Props) {
 }
 
 const styles = StyleSheet.create({
+  start: { flex: 1 },
   footer: { paddingHorizontal: GUTTER, paddingVertical: 10, borderTopWidth: 1 },
 });

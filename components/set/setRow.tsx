@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import Copy from "lucide-react-native/icons/copy";
+import Timer from "lucide-react-native/icons/timer";
 
 import { Button } from "@/components/ui/button";
 import { Card, CardButton } from "@/components/ui/card";
@@ -10,6 +11,7 @@ import { toneOfDifference } from "@/components/ui/figure";
 import { Column, Row } from "@/components/ui/stack";
 import { Caption, Text } from "@/components/ui/text";
 import { useSetActions } from "@/hooks/useSets";
+import { useIsPerforming } from "@/hooks/useStage";
 import { formatDate } from "@/lib/dates";
 import { formatDuration } from "@/lib/format";
 import type { SetSummary } from "@/lib/records/setlist";
@@ -17,38 +19,45 @@ import { countOf, dotted } from "@/lib/text";
 
 export function SetRow({ set }: { set: SetSummary }) {
   const { id, plannedSec, targetSec } = set;
-  const { duplicate, remove } = useSetActions(id);
+  const { standBy, duplicate, remove } = useSetActions(id);
+  const isPerforming = useIsPerforming();
   const event = dotted(set.eventAt && formatDate(set.eventAt), set.venueName);
   return (
     <Card testID="set-row">
-      <Row gap={0}>
-        <Column fills>
-          <CardButton
-            onPress={() =>
-              router.navigate({ pathname: "/set", params: { id } })
-            }
+      <CardButton
+        onPress={() => router.navigate({ pathname: "/set", params: { id } })}
+      >
+        <Text variant="strong" numberOfLines={2}>
+          {set.name}
+        </Text>
+        {event ? <Caption numberOfLines={2}>{event}</Caption> : null}
+        <Caption>
+          {countOf(set.entryCount, "entry", "entries")} ·{" "}
+          <Text
+            variant="smallMono"
+            tone={toneOfDifference(plannedSec - (targetSec ?? plannedSec))}
           >
-            <Text variant="strong" numberOfLines={2}>
-              {set.name}
-            </Text>
-            {event ? <Caption numberOfLines={2}>{event}</Caption> : null}
-            <Caption>
-              {countOf(set.entryCount, "entry", "entries")} ·{" "}
-              <Text
-                variant="smallMono"
-                tone={toneOfDifference(plannedSec - (targetSec ?? plannedSec))}
-              >
-                {formatDuration(plannedSec)}
-              </Text>
-              {targetSec !== null && (
-                <>
-                  {" of "}
-                  <Text variant="smallMono">{formatDuration(targetSec)}</Text>
-                </>
-              )}
-            </Caption>
-          </CardButton>
-        </Column>
+            {formatDuration(plannedSec)}
+          </Text>
+          {targetSec !== null && (
+            <>
+              {" of "}
+              <Text variant="smallMono">{formatDuration(targetSec)}</Text>
+            </>
+          )}
+        </Caption>
+      </CardButton>
+      <Row gap={0} style={{ paddingHorizontal: 6, paddingBottom: 2 }}>
+        <Button
+          label="Stand by"
+          accessibilityHint={set.name}
+          icon={Timer}
+          variant="link"
+          size="small"
+          disabled={set.entryCount === 0 || isPerforming}
+          onPress={() => standBy.run()}
+        />
+        <Column fills />
         <Button
           label="Duplicate"
           accessibilityHint={set.name}
@@ -71,7 +80,9 @@ export function SetRow({ set }: { set: SetSummary }) {
           )}
         />
       </Row>
-      <FailureNotice failure={duplicate.failure ?? remove.failure} />
+      <FailureNotice
+        failure={standBy.failure ?? duplicate.failure ?? remove.failure}
+      />
     </Card>
   );
 }

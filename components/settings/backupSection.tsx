@@ -1,11 +1,10 @@
-import { useIsFocused } from "expo-router";
-
 import { Button } from "@/components/ui/button";
 import { FailureNotice } from "@/components/ui/failureNotice";
 import { ProgressLine } from "@/components/ui/progressLine";
 import { Caption, Text } from "@/components/ui/text";
 import { useCreateBackup } from "@/hooks/useBackup";
 import { useDismissal } from "@/hooks/useDismissal";
+import { useIsInSight } from "@/hooks/useQuery";
 import { useInspection } from "@/hooks/useRestore";
 import { useIsPerforming } from "@/hooks/useStage";
 import { formatDate } from "@/lib/dates";
@@ -18,7 +17,7 @@ export function BackupSection() {
   const { inspection, isChecking, ...inspector } = useInspection();
   const isPerforming = useIsPerforming();
   const isDisabled = isPerforming || isChecking || backup.isBusy;
-  const isInSight = useIsFocused();
+  const isInSight = useIsInSight();
   useDismissal(backup.dismiss, isInSight && !isChecking);
   useDismissal(inspector.dismiss, isInSight && !backup.isBusy);
   return (
@@ -54,7 +53,6 @@ export function BackupSection() {
       ) : (
         // Mounted anew after a restore, so that it lists the folder again.
         <SafetyBackups
-          isInSight={isInSight}
           canRestore={!isDisabled}
           onRestore={inspector.openSafetyBackup}
         />

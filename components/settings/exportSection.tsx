@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useIsFocused } from "expo-router";
 
 import { Button } from "@/components/ui/button";
 import { FailureNotice } from "@/components/ui/failureNotice";
@@ -7,6 +6,7 @@ import { ProgressLine } from "@/components/ui/progressLine";
 import { Segmented } from "@/components/ui/segmented";
 import { useDismissal } from "@/hooks/useDismissal";
 import { useExport } from "@/hooks/useExport";
+import { useIsInSight } from "@/hooks/useQuery";
 import type { ExportFormat, ExportKind } from "@/lib/export/kinds";
 import { Section } from "./section";
 
@@ -25,7 +25,7 @@ export function ExportSection() {
   const [kind, setKind] = useState<ExportKind>("songs");
   const [format, setFormat] = useState<ExportFormat>("csv");
   const { run, isBusy, step, failure, dismiss } = useExport(kind, format);
-  useDismissal(dismiss, useIsFocused(), `${kind} ${format}`);
+  useDismissal(dismiss, useIsInSight(), `${kind} ${format}`);
   return (
     <Section title="Export">
       <Segmented

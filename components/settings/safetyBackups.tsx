@@ -9,6 +9,7 @@ import {
   type SafetyBackup,
 } from "@/hooks/useBackup";
 import { useDismissal } from "@/hooks/useDismissal";
+import { useIsInSight } from "@/hooks/useQuery";
 import { countsInWords } from "@/lib/backup/counts";
 import { SAFETY_BACKUPS_KEPT } from "@/lib/backup/safetyNames";
 import { formatDate } from "@/lib/dates";
@@ -16,13 +17,12 @@ import { toIso } from "@/lib/format";
 import { dotted } from "@/lib/text";
 
 type Props = {
-  isInSight?: boolean;
   canRestore: boolean;
   onRestore(name: string): void;
 };
 
-export function SafetyBackups({ isInSight = true, ...props }: Props) {
-  const query = useSafetyBackups(isInSight);
+export function SafetyBackups(props: Props) {
+  const query = useSafetyBackups();
   if (!query.data?.length) return <QueryFailure query={query} />;
   return (
     <>
@@ -31,12 +31,7 @@ export function SafetyBackups({ isInSight = true, ...props }: Props) {
         newest {SAFETY_BACKUPS_KEPT} are kept.
       </Caption>
       {query.data.map((backup) => (
-        <SafetyRow
-          key={backup.name}
-          backup={backup}
-          isInSight={isInSight}
-          {...props}
-        />
+        <SafetyRow key={backup.name} backup={backup} {...props} />
       ))}
     </>
   );
@@ -44,12 +39,11 @@ export function SafetyBackups({ isInSight = true, ...props }: Props) {
 
 function SafetyRow({
   backup,
-  isInSight,
   canRestore,
   onRestore,
-}: Required<Props> & { backup: SafetyBackup }) {
+}: Props & { backup: SafetyBackup }) {
   const share = useShareSafetyBackup(backup);
-  useDismissal(share.dismiss, isInSight, canRestore);
+  useDismissal(share.dismiss, useIsInSight(), canRestore);
   const link = { variant: "link", size: "small" } as const;
   return (
     <Card testID="safety-backup">

@@ -6,6 +6,7 @@ import { APP_INFO } from "@/platform/appInfo";
 import { BackupSection } from "./backupSection";
 import { ExportSection } from "./exportSection";
 import { FeedbackSection } from "./feedbackSection";
+import { PedalSetting } from "./pedalSetting";
 import { Section } from "./section";
 import { SetAsideFiles } from "./setAsideFiles";
 import { SettingSwitch } from "./settingSwitch";
@@ -21,6 +22,7 @@ export function SettingsView() {
             hint="For as long as a performance is open."
             {...keepAwake}
           />
+          <PedalSetting />
         </Section>
         <BackupSection />
         <SetAsideFiles />

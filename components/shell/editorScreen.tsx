@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { Stack, useIsFocused } from "expo-router";
+import { Stack } from "expo-router";
 
 import { Button } from "@/components/ui/button";
 import { CancelButton } from "@/components/ui/cancelButton";
@@ -10,6 +10,7 @@ import { Page } from "@/components/ui/page";
 import { Column } from "@/components/ui/stack";
 import type { Failure } from "@/hooks/useAction";
 import { useBackButton } from "@/hooks/useBackButton";
+import { useIsInSight } from "@/hooks/useQuery";
 
 type Props = {
   title: string;
@@ -28,7 +29,7 @@ export function EditorScreen(props: Props) {
   const { isEdited, asksOnCancel, onLeave } = props;
   const [isAsking, setIsAsking] = useState(false);
   const ask = () => setIsAsking(true);
-  useBackButton(useIsFocused() && isEdited, ask);
+  useBackButton(useIsInSight() && isEdited, ask);
 
   return (
     <Page aria-hidden={props.isCovered}>

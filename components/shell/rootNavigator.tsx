@@ -3,6 +3,7 @@ import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { PALETTES } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { useStageRouting } from "@/hooks/useStageRouting";
+import { screenLayout } from "./screenFrame";
 
 export function RootNavigator() {
   const { background } = useColors();
@@ -13,7 +14,7 @@ export function RootNavigator() {
         colors: { ...DefaultTheme.colors, background },
       }}
     >
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen
           name="stage"

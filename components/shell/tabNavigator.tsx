@@ -10,7 +10,8 @@ import { BackToStage } from "@/components/stage/backToStage";
 import { Page } from "@/components/ui/page";
 import { FONTS } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
-import { useIsPerforming } from "@/hooks/useStage";
+import { useStageState } from "@/hooks/useStage";
+import { screenLayout } from "./screenFrame";
 
 const TABS = [
   { name: "index", title: "Songs", Icon: Music },
@@ -23,14 +24,15 @@ const TABS = [
 export function TabNavigator() {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const isPerforming = useIsPerforming();
+  const isAway = useStageState(({ live, isOnStage }) => !!live && !isOnStage);
   return (
     <Page edges={["top", "left", "right"]}>
       <Tabs
+        screenLayout={screenLayout}
         safeAreaInsets={{ left: 0, right: 0 }}
         tabBar={(props) => (
           <>
-            {isPerforming && <BackToStage />}
+            {isAway && <BackToStage />}
             <BottomTabBar {...props} />
           </>
         )}

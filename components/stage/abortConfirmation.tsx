@@ -1,7 +1,7 @@
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Confirmation } from "@/components/ui/confirmation";
-import { useLiveEntry } from "@/hooks/useStage";
+import { useCurrentEntry } from "@/hooks/useStage";
 import { useStageLayout } from "@/hooks/useStageLayout";
 import { useTap } from "@/hooks/useTap";
 
@@ -12,8 +12,8 @@ type Props = {
 };
 
 export function AbortConfirmation({ onConfirm, onClose }: Props) {
-  const entry = useLiveEntry();
-  const abort = useTap("abort");
+  const entry = useCurrentEntry();
+  const tap = useTap();
   const { isWide, sideWidth, controls } = useStageLayout();
   const insets = useSafeAreaInsets();
   // A blind tap on Complete entry must never land on this question's verb.
@@ -30,7 +30,7 @@ export function AbortConfirmation({ onConfirm, onClose }: Props) {
       }
       verb="Abort"
       keepClear={keepClear}
-      onConfirm={onConfirm ?? (() => abort.onPress({ heldMs: null }))}
+      onConfirm={onConfirm ?? (() => tap({ type: "abort" }))}
       onClose={onClose}
     />
   );

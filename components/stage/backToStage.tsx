@@ -1,16 +1,18 @@
 import { StyleSheet } from "react-native";
 
 import { Pressable } from "@/components/ui/pressable";
+import { Column } from "@/components/ui/stack";
 import { Text } from "@/components/ui/text";
 import { GUTTER, PALETTES, TOUCH_SIZE } from "@/constants/theme";
 import { ColorsContext } from "@/hooks/useColors";
+import { useDigits, useStatus } from "@/hooks/useCountdown";
 import { useServices } from "@/hooks/useServices";
-import { useLiveEntry } from "@/hooks/useStage";
+import { useCurrentEntry, useLive } from "@/hooks/useStage";
 import { END_OF_SET } from "./currentEntry";
 
 export function BackToStage() {
   const { stage } = useServices();
-  const entry = useLiveEntry();
+  const entry = useCurrentEntry();
   return (
     <ColorsContext value={PALETTES.stage}>
       <Pressable
@@ -22,22 +24,39 @@ export function BackToStage() {
           { backgroundColor: PALETTES.stage[pressed ? "accent" : "muted"] },
         ]}
       >
-        <Text variant="strong">Back to stage</Text>
-        <Text numberOfLines={1} style={styles.entry}>
-          {entry?.title ?? END_OF_SET}
-        </Text>
+        <Column fills>
+          <Text variant="strong">Back to stage</Text>
+          <Text variant="small" numberOfLines={1}>
+            {entry?.title ?? END_OF_SET}
+          </Text>
+        </Column>
+        <Time />
       </Pressable>
     </ColorsContext>
   );
 }
 
+function Time() {
+  const { status, wordColor } = useStatus();
+  const hasUnsavedTap = useLive((live) => live.unsavedTap !== null);
+  return (
+    <>
+      <Text variant="label" style={{ color: wordColor }}>
+        {hasUnsavedTap ? "TAP NOT SAVED" : status}
+      </Text>
+      <Text variant="figure" style={{ color: wordColor }}>
+        {useDigits()}
+      </Text>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   banner: {
-    minHeight: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE + 8,
     flexDirection: "row",
     alignItems: "center",
-    gap: GUTTER,
+    gap: 10,
     paddingHorizontal: GUTTER,
   },
-  entry: { flex: 1, textAlign: "right" },
 });

@@ -1,57 +1,55 @@
 import { Platform, StyleSheet, View } from "react-native";
 
-import {
-  OVERRUN_COLOR,
-  PALETTES,
-  PAUSED_COLOR,
-  RADII,
-} from "@/constants/theme";
+import { PALETTES, RADII } from "@/constants/theme";
+import { useDigits, useStatus } from "@/hooks/useCountdown";
 import { useLive } from "@/hooks/useStage";
-import { formatCountdown, formatMinutes } from "@/lib/format";
 import { fitDigits, MONO_LINE_HEIGHT } from "@/lib/stage/fitText";
 import { PROGRESS_HEIGHT, type StageLayout } from "@/lib/stage/layout";
-import { isClosing, statusWord } from "@/lib/timer/readout";
+import { isClosing, isUndoOffered } from "@/lib/timer/readout";
 import { StageText } from "./stageText";
+import { UndoButton } from "./undoButton";
 
-const { foreground, muted } = PALETTES.stage;
-const DIGIT_COLORS = {
-  PAUSED: PAUSED_COLOR,
-  OVER: OVERRUN_COLOR,
-  "": foreground,
-};
+const { muted } = PALETTES.stage;
 
 export function Countdown({ layout }: { layout: StageLayout }) {
-  const status = useLive(({ timer, readout }) => statusWord(timer, readout));
-  const color = DIGIT_COLORS[status];
+  const { status, wordColor, digitColor } = useStatus();
+  const hasUndo = useLive(
+    ({ timer, timeMs, awayMs }) =>
+      awayMs === null && isUndoOffered(timer, timeMs),
+  );
+  const { lineHeight, undoWidth, nextDetail } = layout;
   return (
     <View>
       <Digits
         width={layout.mainWidth}
         height={layout.countdownHeight}
-        color={color}
+        color={digitColor}
       />
-      <Progress color={color} />
-      <StageText
-        testID="stage-status"
-        size={layout.status.maxSize}
-        color={status === "OVER" ? OVERRUN_COLOR : foreground}
-        style={[styles.status, { height: layout.status.height }]}
-      >
-        {status}
-      </StageText>
+      <Progress color={digitColor} />
+      <View style={[styles.line, { height: lineHeight }]}>
+        {hasUndo && (
+          <UndoButton
+            fixedTextSize={Math.min(nextDetail.maxSize, 17)}
+            style={{ width: undoWidth }}
+          />
+        )}
+        <StageText
+          testID="stage-status"
+          size={layout.statusSize}
+          color={wordColor}
+          style={[styles.status, { height: lineHeight, lineHeight }]}
+        >
+          {status}
+        </StageText>
+      </View>
     </View>
   );
 }
 
 type DigitsProps = { width: number; height: number; color: string };
 
-/** After the last entry, the digits show how long the set was. */
 function Digits({ width, height, color }: DigitsProps) {
-  const text = useLive(({ timer, readout }) =>
-    timer.phase === "done"
-      ? formatMinutes(readout.elapsedSec)
-      : formatCountdown(readout.countdownSec),
-  );
+  const text = useDigits();
   const size = fitDigits(text.length, width, height);
   return (
     <StageText
@@ -102,7 +100,8 @@ function Progress({ color }: { color: string }) {
 
 const styles = StyleSheet.create({
   digits: { textAlign: "center" },
-  status: { textAlign: "center", letterSpacing: 4 },
+  line: { flexDirection: "row", alignItems: "center" },
+  status: { flex: 1, textAlign: "center", letterSpacing: 3 },
   progress: { height: PROGRESS_HEIGHT, justifyContent: "center" },
   track: {
     height: 5,

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
-import { PALETTES } from "@/constants/theme";
-import { useLiveEntry } from "@/hooks/useStage";
+import { BREAK_COLOR, PALETTES } from "@/constants/theme";
+import { useCurrentEntry } from "@/hooks/useStage";
 import { formatKeyAndTempo } from "@/lib/format";
 import type { StageLayout } from "@/lib/stage/layout";
 import { FittedText } from "./stageText";
@@ -9,7 +9,11 @@ import { FittedText } from "./stageText";
 export const END_OF_SET = "End of set";
 
 export function CurrentEntry({ layout }: { layout: StageLayout }) {
-  const entry = useLiveEntry();
+  const entry = useCurrentEntry();
+  const isBreak = entry?.kind === "break";
+  const detail = entry
+    ? formatKeyAndTempo(entry.key, entry.bpm)
+    : "Time played";
   return (
     <View>
       <FittedText
@@ -18,11 +22,12 @@ export function CurrentEntry({ layout }: { layout: StageLayout }) {
         text={entry?.title ?? END_OF_SET}
         box={layout.title}
         sits="flex-end"
+        color={isBreak ? BREAK_COLOR : undefined}
       />
       <FittedText
-        text={entry ? formatKeyAndTempo(entry.key, entry.bpm) : "Time played"}
+        text={isBreak ? "ON A BREAK" : detail}
         box={layout.key}
-        color={PALETTES.stage.onMuted}
+        color={isBreak ? BREAK_COLOR : PALETTES.stage.onMuted}
       />
       <FittedText
         testID="stage-cue"

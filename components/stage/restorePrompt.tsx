@@ -48,11 +48,12 @@ export function RestorePrompt() {
           box={{
             ...cue,
             width: next.width,
+            height: 3 * layout.figure.height,
             maxSize: layout.nextDetail.maxSize,
           }}
           font="regular"
         />
-        <RetryNotice textSize={layout.nextDetail.maxSize} />
+        <RetryNotice />
       </View>
       <View style={{ gap: controls.gap }}>
         <Button

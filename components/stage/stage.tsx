@@ -1,13 +1,60 @@
-import { useStageState } from "@/hooks/useStage";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { RunningOrder } from "@/components/order/runningOrder";
+import { SongSearch } from "@/components/order/songSearch";
+import { useHasDialog } from "@/components/ui/portal";
+import { usePedal } from "@/hooks/usePedal";
+import { useSetting } from "@/hooks/useSetting";
+import { useLive } from "@/hooks/useStage";
+import { useStart } from "@/hooks/useStart";
 import { RestorePrompt } from "./restorePrompt";
 import { StageSurface } from "./stageSurface";
 import { StageView } from "./stageView";
 
 export function Stage() {
-  const isPrompting = useStageState(({ live }) => live?.awayMs != null);
   return (
     <StageSurface>
-      {isPrompting ? <RestorePrompt /> : <StageView />}
+      <Layers />
     </StageSurface>
   );
+}
+
+/** The prompt or the stage, and whatever is open over it. */
+function Layers() {
+  const isPrompting = useLive((live) => live.awayMs !== null);
+  const start = useStart(useLive((live) => live.performance.setId ?? ""));
+  const [layer, setLayer] = useState<"order" | "search" | null>(null);
+  const hasDialog = useHasDialog();
+  const hasPedal = useSetting("footPedal").value;
+  const close = () => setLayer(null);
+
+  return (
+    <>
+      {/* Hidden, not unmounted, so that the way back is quick. */}
+      <View style={{ flex: 1, display: layer ? "none" : "flex" }}>
+        {isPrompting ? (
+          <RestorePrompt />
+        ) : (
+          <StageView
+            start={start}
+            isCovered={layer !== null}
+            onOpenOrder={() => setLayer("order")}
+            onEncore={() => setLayer("search")}
+          />
+        )}
+      </View>
+      {layer === "order" && (
+        <RunningOrder onAddSong={() => setLayer("search")} onClose={close} />
+      )}
+      {layer === "search" && <SongSearch onClose={close} />}
+      {hasPedal && !layer && !hasDialog && <Pedal onStart={start.run} />}
+    </>
+  );
+}
+
+/** Mounted only while wanted: on a phone, listening takes the focus. */
+function Pedal({ onStart }: { onStart(): void }) {
+  usePedal(onStart);
+  return null;
 }

@@ -20,7 +20,13 @@ export function StageFrame({ layout, bar, children, testID }: Props) {
   return (
     <View role="main" testID={testID} style={styles.frame}>
       <View style={styles.bar}>{bar}</View>
-      <View style={[styles.body, isWide && styles.wide, { columnGap }]}>
+      <View
+        style={[
+          styles.body,
+          isWide && styles.wide,
+          { columnGap, rowGap: controls.margin },
+        ]}
+      >
         <View style={[styles.main, { width: mainWidth }]}>
           <CurrentEntry layout={layout} />
           <Countdown layout={layout} />

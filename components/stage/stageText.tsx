@@ -40,7 +40,11 @@ export function FittedText({
   box,
   sits = "flex-start",
   ...props
-}: Props & { text: string; box: TextBox; sits?: "flex-start" | "flex-end" }) {
+}: Props & {
+  text: string;
+  box: TextBox;
+  sits?: "flex-start" | "center" | "flex-end";
+}) {
   const { fontSize, lines } = fitText(text, box);
   return (
     <View style={{ height: box.height, justifyContent: sits }}>

@@ -1,26 +1,42 @@
 import { View } from "react-native";
 
+import type { Failure } from "@/hooks/useAction";
+import { useLive } from "@/hooks/useStage";
 import { useStageAnnouncements } from "@/hooks/useStageAnnouncements";
 import { useStageLayout } from "@/hooks/useStageLayout";
 import { Controls } from "./controls";
-import { Outlook } from "./outlook";
-import { RetryNotice } from "./retryNotice";
+import { NextLine } from "./nextLine";
+import { RetryNotice, StartNotice } from "./retryNotice";
+import { SetFigures } from "./setFigures";
 import { StageFrame } from "./stageFrame";
 import { TopBar } from "./topBar";
 
-export function StageView() {
+type Props = {
+  start: { run(): void; failure: Failure | undefined };
+  isCovered: boolean;
+  onOpenOrder(): void;
+  onEncore(): void;
+};
+
+export function StageView({ start, isCovered, onOpenOrder, onEncore }: Props) {
   const layout = useStageLayout();
+  const isStandingBy = useLive(({ timer }) => timer.phase === "unstarted");
   return (
     <StageFrame
       testID="stage"
       layout={layout}
-      bar={<TopBar textSize={layout.barTextSize} />}
+      bar={<TopBar textSize={layout.barTextSize} canAbort={!isStandingBy} />}
     >
       <View>
-        <Outlook layout={layout} />
-        <RetryNotice textSize={layout.nextDetail.maxSize} />
+        <NextLine
+          layout={layout}
+          onPress={isStandingBy ? undefined : onOpenOrder}
+        />
+        <SetFigures layout={layout} />
+        {isStandingBy && <StartNotice failure={start.failure} />}
+        {!isCovered && <RetryNotice />}
       </View>
-      <Controls layout={layout} />
+      <Controls layout={layout} onStart={start.run} onEncore={onEncore} />
       <Announcer />
     </StageFrame>
   );

@@ -1,20 +1,20 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { PALETTES } from "@/constants/theme";
 import { useServices } from "@/hooks/useServices";
 import { useLive } from "@/hooks/useStage";
 import { formatTimeOfDay } from "@/lib/dates";
+import { placeInSet } from "@/lib/timer/readout";
 import { HoldToAbort } from "./holdToAbort";
 import { StageText } from "./stageText";
 
-export function TopBar({ textSize }: { textSize: number }) {
+type Props = { textSize: number; canAbort: boolean };
+
+export function TopBar({ textSize, canAbort }: Props) {
   const { stage } = useServices();
   const timeOfDay = useLive((live) => formatTimeOfDay(live.wallMs));
-  const place = useLive(
-    ({ entries: { length }, timer }) =>
-      `${Math.min(timer.position + 1, length)} of ${length}`,
-  );
+  const place = useLive((live) => placeInSet(live.timer));
   return (
     <>
       <Button
@@ -28,10 +28,8 @@ export function TopBar({ textSize }: { textSize: number }) {
       <StageText size={textSize} color={PALETTES.stage.onMuted}>
         {place}
       </StageText>
-      <StageText size={textSize} font="mono">
-        {timeOfDay}
-      </StageText>
-      <HoldToAbort />
+      <StageText size={textSize}>{timeOfDay}</StageText>
+      {canAbort ? <HoldToAbort /> : <View style={styles.corner} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { useId } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import type { LucideIcon } from "lucide-react-native";
 
 import { RADII, TOUCH_SIZE, type ColorName } from "@/constants/theme";
@@ -23,6 +24,8 @@ const PRESSED: Look = { fill: "accent", text: "onAccent" };
 export type ButtonProps = Omit<PressableProps, "style" | "children"> & {
   /** Also the accessible name. At the `icon` size it is only that. */
   label: string;
+  /** What it acts on, under the label, on one line. */
+  detail?: string;
   icon?: LucideIcon;
   variant?: keyof typeof VARIANTS;
   size?: "default" | "small" | "icon";
@@ -33,6 +36,7 @@ export type ButtonProps = Omit<PressableProps, "style" | "children"> & {
 
 export function Button({
   label,
+  detail,
   icon,
   variant = "primary",
   size = "default",
@@ -41,6 +45,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const colors = useColors();
+  const detailId = useId();
   const lookWhen = (isPressed: boolean): Look =>
     isPressed ? PRESSED : VARIANTS[variant];
 
@@ -48,6 +53,8 @@ export function Button({
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityHint={detail}
+      aria-describedby={detail && detailId}
       {...props}
       style={({ pressed }) => {
         const { fill, border } = lookWhen(pressed);
@@ -68,6 +75,8 @@ export function Button({
         <Face
           icon={icon}
           label={label}
+          detail={detail}
+          detailId={detailId}
           size={size}
           fixedTextSize={fixedTextSize}
           tone={lookWhen(pressed).text}
@@ -77,24 +86,45 @@ export function Button({
   );
 }
 
-type FaceProps = Pick<ButtonProps, "icon" | "label" | "size" | "fixedTextSize">;
+type FaceProps = Pick<
+  ButtonProps,
+  "icon" | "label" | "detail" | "size" | "fixedTextSize"
+>;
 
 /** A component of its own, so that a press or a lock does not redraw the icon. */
-function Face(props: FaceProps & { tone: ColorName }) {
-  const { icon: Icon, label, size, fixedTextSize, tone } = props;
+function Face(props: FaceProps & { tone: ColorName; detailId: string }) {
+  const { icon: Icon, label, detail, size, fixedTextSize, tone } = props;
   const color = useColors()[tone];
+  const text = size !== "icon" && (
+    <Text
+      variant={size === "small" ? "label" : "strong"}
+      tone={tone}
+      allowFontScaling={!fixedTextSize}
+      style={[styles.label, !!fixedTextSize && { fontSize: fixedTextSize }]}
+    >
+      {label}
+    </Text>
+  );
   return (
     <>
       {Icon && <Icon size={fixedTextSize ?? 20} color={color} aria-hidden />}
-      {size !== "icon" && (
-        <Text
-          variant={size === "small" ? "label" : "strong"}
-          tone={tone}
-          allowFontScaling={!fixedTextSize}
-          style={[styles.label, !!fixedTextSize && { fontSize: fixedTextSize }]}
-        >
-          {label}
-        </Text>
+      {detail === undefined ? (
+        text
+      ) : (
+        <View style={styles.lines}>
+          {text}
+          <Text
+            id={props.detailId}
+            testID="button-detail"
+            variant="small"
+            tone={tone}
+            numberOfLines={1}
+            allowFontScaling={!fixedTextSize}
+            style={styles.detail}
+          >
+            {detail}
+          </Text>
+        </View>
       )}
     </>
   );
@@ -114,6 +144,8 @@ const styles = StyleSheet.create({
   default: { paddingHorizontal: 16 },
   small: { paddingHorizontal: 8 },
   icon: {},
+  lines: { flex: 1, alignItems: "flex-start" },
+  detail: { maxWidth: "100%", userSelect: "none" },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1, textAlign: "center", userSelect: "none" },
 });

@@ -14,6 +14,10 @@ type Host = { name: string; countDialogs(update: (n: number) => number): void };
 /** The nearest host. A modal needs its own: the root's is behind it. */
 const HostContext = createContext<Host | undefined>(undefined);
 
+const HasDialogContext = createContext(false);
+
+export const useHasDialog = () => useContext(HasDialogContext);
+
 export function WithPortalHost({ children }: { children: ReactNode }) {
   const name = useId();
   const [dialogs, countDialogs] = useState(0);
@@ -27,7 +31,7 @@ export function WithPortalHost({ children }: { children: ReactNode }) {
         // The web's dialog hides the rest of the page by itself.
         aria-hidden={dialogs > 0 && Platform.OS !== "web"}
       >
-        {children}
+        <HasDialogContext value={dialogs > 0}>{children}</HasDialogContext>
       </View>
       <PortalHost name={name} />
     </HostContext>

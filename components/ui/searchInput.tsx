@@ -1,7 +1,7 @@
 import { GUTTER } from "@/constants/theme";
-import { Input } from "./input";
+import { Input, type InputProps } from "./input";
 
-type Props = { value: string; onChangeText(value: string): void };
+type Props = Omit<InputProps, "label">;
 
 export function SearchInput(props: Props) {
   return (

@@ -24,12 +24,14 @@ const correct = (performance, position, id = "first") => `
   FROM perfEntries WHERE performanceId = ${performance} AND position = ${position}`;
 const append = (performance, seq, id = "'new'") => `
   INSERT OR REPLACE INTO events
-  VALUES (${id}, ${performance}, ${seq}, 'pause', 1, 'now', 5000)`;
+  VALUES (${id}, ${performance}, ${seq}, 'pause', 1, 'now', 5000, NULL)`;
 const replaceAll = (table) =>
   `INSERT OR REPLACE INTO ${table} SELECT * FROM ${table}`;
-const addEntry = (performance) => `
+const event = (type, target = "NULL") => `BEGIN;
+  INSERT INTO events VALUES ('new', ${RUNNING}, 2, '${type}', 1, 'now', 5000, ${target});`;
+const addEntry = (performance, position = 2, kind = "song") => `
   INSERT INTO perfEntries (id, performanceId, position, kind, title, plannedSec, outcome)
-  VALUES ('new', ${performance}, 2, 'song', 'Extra', 60, 'not_reached')`;
+  VALUES ('new', ${performance}, ${position}, '${kind}', 'Extra', 60, 'not_reached')`;
 const endEntry = (performance, position) => `
   UPDATE perfEntries SET outcome = 'skipped', actualSec = 9
   WHERE performanceId = ${performance} AND position = ${position}`;
@@ -60,9 +62,20 @@ test.each(
     "take another performance's id": `UPDATE OR REPLACE performances SET id = ${ENDED} WHERE id = ${RUNNING}`,
     "replace an ended performance": `${replaceAll("performances")} WHERE id = ${ENDED}`,
     "delete the running performance": `DELETE FROM performances WHERE id = ${RUNNING}`,
-    "run a second performance": `INSERT OR REPLACE INTO performances VALUES ('new', NULL, 'x', '2027-01-01', NULL, 'running', 1, NULL)`,
+    "run a second performance": `INSERT OR REPLACE INTO performances VALUES ('new', NULL, 'x', '2027-01-01', NULL, 'running', 1, NULL, NULL)`,
     "end an entry after the end": endEntry(ENDED, 1),
-    "end an entry twice": endEntry(RUNNING, 0),
+    "end an entry before the end": endEntry(RUNNING, 0),
+    "end an entry twice": `${event("abort")} ${endEntry(RUNNING, 0)}; ${endEntry(RUNNING, 0)}`,
+    "change an entry's song at the end": `${event("abort")} UPDATE perfEntries SET songId = 'x' WHERE performanceId = ${RUNNING}`,
+    "change the order played":
+      "UPDATE perfEntries SET playedOrder = 1 WHERE playedOrder = 0",
+    "move a running curfew": `UPDATE performances SET offStageAt = 'x' WHERE id = ${RUNNING}`,
+    "add an entry on another event": event("play_next", 2) + addEntry(RUNNING),
+    "add an entry out of turn": event("add", 3) + addEntry(RUNNING, 3),
+    "replace an entry by adding it":
+      event("add", 1) +
+      addEntry(RUNNING, 1).replace("INSERT", "INSERT OR REPLACE"),
+    "add a break": event("add", 2) + addEntry(RUNNING, 2, "break"),
     "change a live entry's plan": `UPDATE perfEntries SET plannedSec = 1 WHERE performanceId = ${RUNNING} AND position = 1`,
     "delete entries": "DELETE FROM perfEntries",
     "replace entries": replaceAll("perfEntries"),
@@ -74,6 +87,7 @@ test.each(
   await expect(phone.connection.execAsync(source)).rejects.toThrow(
     "History is protected",
   );
+  await phone.connection.closeAsync();
   expect(dump(phone.raw)).toEqual(before);
 });
 

@@ -11,7 +11,7 @@ async function afterStep(source) {
   const steps = [...MIGRATIONS, (sql) => sql.execAsync(source)];
   const error = await phone.database
     .read((sql) => migrate(sql, SCHEMA_VERSION, steps))
-    .catch(({ detail }) => detail);
+    .catch(({ detail, message }) => detail ?? message);
   expect(dump(phone.raw)).toEqual(before);
   return { error, version: phone.raw.pragma("user_version", { simple: true }) };
 }
@@ -21,7 +21,7 @@ test("a step can rebuild a parent table, and its children stay", async () => {
     CREATE TEMP TABLE kept AS SELECT * FROM performances;
     DROP TABLE performances;
     CREATE TABLE performances (id TEXT PRIMARY KEY, setId, setName, startedAt,
-      endedAt, status, plannedTotalSec, targetSec);
+      endedAt, status, plannedTotalSec, targetSec, offStageAt);
     INSERT INTO performances SELECT * FROM kept`);
   expect([error, version]).toEqual([undefined, SCHEMA_VERSION + 1]);
 });

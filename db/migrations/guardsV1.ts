@@ -1,20 +1,16 @@
-// SQLite itself keeps history immutable, so that no later bug can rewrite it.
-// Released databases hold these triggers, so change them by a new migration.
-// INSERT OR REPLACE fires no DELETE trigger, so inserts check for the old row.
+import { changes, idExists, parentIs, refuse } from "./guards";
 
-const refuse = (name: string, on: string, when = "TRUE") => `
-CREATE TRIGGER ${name} BEFORE ${on} WHEN ${when}
-BEGIN SELECT RAISE(ABORT, 'History is protected: ${name}'); END;`;
-
-const idExists = (table: string) =>
-  `EXISTS (SELECT 1 FROM ${table} WHERE id = NEW.id)`;
-
-const parentIs = (row: "OLD" | "NEW", condition = "TRUE") =>
-  `EXISTS (SELECT 1 FROM performances
-    WHERE id = ${row}.performanceId AND ${condition})`;
-
-const changes = (columns: string[]) =>
-  columns.map((column) => `NEW.${column} IS NOT OLD.${column}`).join(" OR ");
+export const EVENT_GUARDS = [
+  refuse(
+    "eventsAppendInOrder",
+    "INSERT ON events",
+    `${parentIs("NEW", "status <> 'running'")} OR ${idExists("events")}
+      OR NEW.seq <> (SELECT coalesce(max(seq) + 1, 0) FROM events
+        WHERE performanceId = NEW.performanceId)`,
+  ),
+  refuse("eventsNeverChange", "UPDATE ON events"),
+  refuse("eventsStay", "DELETE ON events", parentIs("OLD")),
+];
 
 export const GUARDS_V1 = [
   refuse(
@@ -54,15 +50,7 @@ export const GUARDS_V1 = [
   ),
   refuse("perfEntriesStay", "DELETE ON perfEntries", parentIs("OLD")),
 
-  refuse(
-    "eventsAppendInOrder",
-    "INSERT ON events",
-    `${parentIs("NEW", "status <> 'running'")} OR ${idExists("events")}
-      OR NEW.seq <> (SELECT coalesce(max(seq) + 1, 0) FROM events
-        WHERE performanceId = NEW.performanceId)`,
-  ),
-  refuse("eventsNeverChange", "UPDATE ON events"),
-  refuse("eventsStay", "DELETE ON events", parentIs("OLD")),
+  ...EVENT_GUARDS,
 
   refuse(
     "correctionsAppendToPlayedEntries",

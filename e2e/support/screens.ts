@@ -85,6 +85,12 @@ export const SCREENS = {
     "Start performance",
     "Complete entry",
   ),
+  "standing by": then("sets", first("Stand by")),
+  "just completed": then("stage", "Complete entry"),
+  "running order": then("stage", "Skip", "Running order", row("order-row", 1)),
+  "add a song": then("stage", "Running order", "Add song", (app) =>
+    app.fill({ Search: "river" }),
+  ),
   "away from the stage": then("stage", "Leave stage"),
   "restore prompt": then("stage", async (app) => {
     await expect(app.id("stage-title")).toBeVisible();

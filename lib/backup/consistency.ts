@@ -3,8 +3,10 @@ import { LIMITS } from "@/constants/limits";
 import { groupBy, indexById, sumBy } from "@/lib/collections";
 import { RECORD_KINDS, type Payload } from "@/lib/records/payload";
 import type { Trail } from "@/lib/records/performance";
+import { playedOrderOf } from "@/lib/review";
 import { shorten } from "@/lib/text";
-import { replay } from "@/lib/timer/fold";
+import { replay, startingCount } from "@/lib/timer/fold";
+import { resultsOf } from "@/lib/timer/state";
 import { Flaw } from "./flaw";
 
 function quoted(name = "") {
@@ -40,17 +42,26 @@ function checkSets({ songs, setlists, entries }: Payload) {
 
 function replaysToItsRows({ performance, entries, events }: Trail) {
   try {
-    const { state, results } = replay(entries, events);
-    const plannedSec = sumBy(entries, (entry) => entry.plannedSec);
+    const state = replay(entries, events);
+    const results = new Map(
+      resultsOf(state).map((result) => [result.position, result]),
+    );
+    const planned = entries.slice(0, startingCount(entries, events));
     return (
       state.phase === performance.status &&
-      plannedSec === performance.plannedTotalSec &&
-      entries.every(
-        (entry, position) =>
+      sumBy(planned, (entry) => entry.plannedSec) ===
+        performance.plannedTotalSec &&
+      entries.every((entry, position) => {
+        const result = results.get(position);
+        return (
           entry.position === position &&
-          entry.outcome === (results[position]?.outcome ?? "not_reached") &&
-          entry.actualSec === (results[position]?.actualSec ?? null),
-      )
+          (position < planned.length || entry.kind === "song") &&
+          entry.outcome === (result?.outcome ?? "not_reached") &&
+          entry.actualSec === (result?.actualSec ?? null) &&
+          (result ? playedOrderOf(entry) : entry.playedOrder) ===
+            (result?.playedOrder ?? null)
+        );
+      })
     );
   } catch {
     return false;

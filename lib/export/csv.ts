@@ -45,7 +45,8 @@ export const csvWriter: Writer = {
   sets: (sets) =>
     toCsv(
       `set_name event_name event_at event_at_local venue_name venue_notes target_sec target
-       position kind title artist key bpm cue planned_sec planned set_id`,
+       position kind title artist key bpm cue planned_sec planned set_id
+       off_stage_by`,
       sets.flatMap((set) =>
         (set.entries.length > 0 ? set.entries : [null]).map((entry, index) => [
           set.name,
@@ -64,6 +65,7 @@ export const csvWriter: Writer = {
           entry?.cue,
           ...duration(entry?.durationSec),
           set.id,
+          set.offStageBy,
         ]),
       ),
     ),
@@ -71,7 +73,8 @@ export const csvWriter: Writer = {
   history: (performances) =>
     toCsv(
       `set_name started_at started_at_local status position kind title outcome planned_sec planned
-       actual_sec actual effective_sec effective correction_reason performance_id`,
+       actual_sec actual effective_sec effective correction_reason performance_id
+       played_order`,
       performances.flatMap((performance) =>
         performance.entries.map((entry) => [
           performance.setName,
@@ -87,6 +90,7 @@ export const csvWriter: Writer = {
           ...duration(entry.effectiveSec),
           entry.correctionReason,
           performance.id,
+          entry.outcome === "not_reached" ? null : entry.number,
         ]),
       ),
     ),

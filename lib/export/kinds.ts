@@ -1,9 +1,9 @@
-import type { EffectiveEntry, PerformanceSummary } from "@/lib/records/history";
+import type { PerformanceSummary, ReviewedEntry } from "@/lib/records/history";
 import type { SetPlan } from "@/lib/records/setlist";
 import type { Song } from "@/lib/records/song";
 
 export type ExportedPerformance = PerformanceSummary & {
-  entries: EffectiveEntry[];
+  entries: ReviewedEntry[];
 };
 
 export type ExportKind = "songs" | "sets" | "history";

@@ -1,12 +1,12 @@
 // Plain text to hand to a bandmate. It does not rely on a fixed-width font.
 import { sumBy } from "@/lib/collections";
-import { formatDate } from "@/lib/dates";
+import { formatClockTime, formatDate } from "@/lib/dates";
 import {
   formatDifference,
   formatDuration,
   formatKeyAndTempo,
 } from "@/lib/format";
-import { OUTCOME_WORDS, type EffectiveEntry } from "@/lib/records/history";
+import { outcomeInWords, type ReviewedEntry } from "@/lib/records/history";
 import type { SetPlan } from "@/lib/records/setlist";
 import type { Song } from "@/lib/records/song";
 import { countOf, dotted } from "@/lib/text";
@@ -61,6 +61,7 @@ function setBlock(set: SetPlan): string {
       `Total ${formatDuration(runningSec)}`,
       set.targetSec !== null &&
         `target ${formatDuration(set.targetSec)} (${formatDifference(runningSec - set.targetSec)})`,
+      set.offStageBy && `off stage by ${formatClockTime(set.offStageBy)}`,
     ),
   ]);
 }
@@ -68,14 +69,14 @@ function setBlock(set: SetPlan): string {
 function performanceBlock(performance: ExportedPerformance): string {
   const { plannedSec, actualSec } = performance;
   let runningSec = 0;
-  const entryLine = (entry: EffectiveEntry) => {
+  const entryLine = (entry: ReviewedEntry) => {
     const from = formatDuration(runningSec);
     runningSec += entry.effectiveSec ?? 0;
     return numbered(
-      entry.position,
+      entry.number - 1,
       dotted(
         entry.title,
-        OUTCOME_WORDS[entry.outcome],
+        outcomeInWords(entry),
         `planned ${formatDuration(entry.plannedSec)}`,
         entry.effectiveSec !== null &&
           `actual ${formatDuration(entry.effectiveSec)}, from ${from}`,

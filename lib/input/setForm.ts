@@ -1,7 +1,12 @@
 import * as z from "zod";
 
 import { isSameValue } from "@/lib/collections";
-import { clockReadingOf, formatClockTime, formatDate } from "@/lib/dates";
+import {
+  clockReadingOf,
+  formatClockTime,
+  formatDate,
+  formatWithAmPm,
+} from "@/lib/dates";
 import { formatDuration } from "@/lib/format";
 import { slotSeconds } from "@/lib/records/fields";
 import {
@@ -30,6 +35,7 @@ export const setForm = z
   .object({
     name: typedText.pipe(set.name),
     targetSec: typedTarget,
+    offStageBy: typedWith(blankOr(parseTime)),
     eventName: typedOptionalText.pipe(set.eventName.unwrap()),
     eventDate: typedWith(blankOr(parseDate)),
     eventTime: typedWith(blankOr(parseTime)),
@@ -50,6 +56,7 @@ export function setFormValues(saved: Setlist | null): SetFormValues {
   return {
     name: saved?.name ?? "",
     targetSec: saved?.targetSec ? formatDuration(saved.targetSec) : "",
+    offStageBy: saved?.offStageBy ? formatClockTime(saved.offStageBy) : "",
     eventName: saved?.eventName ?? "",
     eventDate: event?.date ?? "",
     eventTime: event?.time ? formatClockTime(event.time) : "",
@@ -76,6 +83,20 @@ export function targetAsHours(typed: string): number | null {
   const sec = typedTarget.safeParse(typed).data;
   const isClockForm = /^\d+ ?[:.,] ?\d+$/.test(plain(typed));
   return sec && isClockForm && sec < SHORTEST_LIKELY_SLOT_SEC ? sec * 60 : null;
+}
+
+/** Always with am or pm: a curfew twelve hours out would go unnoticed. */
+export function curfewEcho(typed: string): string {
+  const { value } = parseTime(typed);
+  return value ? formatWithAmPm(value) : "";
+}
+
+/** The evening time that "10:30" was likely meant as. */
+export function curfewAsPm(typed: string): string | undefined {
+  const hour = Number(parseTime(typed).value?.slice(0, 2));
+  const isBare = !/[ap]/.test(plain(typed));
+  if (!(isBare && hour >= 1 && hour <= 11)) return undefined;
+  return curfewEcho(typed).replace("am", "pm");
 }
 
 export function timeEcho(typed: string): string {

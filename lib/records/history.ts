@@ -1,3 +1,4 @@
+import { dotted } from "@/lib/text";
 import type {
   Correction,
   PerfEntry,
@@ -12,6 +13,13 @@ export type EffectiveEntry = PerfEntry & {
   correctedAt: string | null;
 };
 
+export type ReviewedEntry = EffectiveEntry & {
+  /** Its place in the list as shown, from 1. */
+  number: number;
+  isAdded: boolean;
+  isDropped: boolean;
+};
+
 /** Over completed and skipped entries only, with corrections applied. */
 export type Totals = {
   plannedSec: number;
@@ -23,17 +31,24 @@ export type PerformanceSummary = Totals &
   Pick<Performance, "id" | "setName" | "startedAt" | "status">;
 
 export type PerformanceDetail = PerformanceSummary & {
-  entries: EffectiveEntry[];
+  entries: ReviewedEntry[];
   events: PerfEvent[];
   corrections: Correction[];
   pausedSec: number;
 };
 
-export const OUTCOME_WORDS: Record<PerfEntry["outcome"], string> = {
+const OUTCOME_WORDS: Record<PerfEntry["outcome"], string> = {
   completed: "completed",
   skipped: "skipped",
   not_reached: "not reached",
 };
+
+export function outcomeInWords({ outcome, isDropped, isAdded }: ReviewedEntry) {
+  return dotted(
+    isAdded && "added",
+    isDropped ? "dropped" : OUTCOME_WORDS[outcome],
+  );
+}
 
 export const EVENT_WORDS: Record<PerfEvent["type"], string> = {
   start: "Start",
@@ -43,4 +58,10 @@ export const EVENT_WORDS: Record<PerfEvent["type"], string> = {
   complete_entry: "Complete entry",
   finish: "Finish",
   abort: "Abort",
+  undo: "Undo",
+  play_now: "Play now",
+  play_next: "Play next",
+  drop: "Drop",
+  keep: "Keep",
+  add: "Add song",
 };

@@ -13,6 +13,8 @@ export const performanceSchema = z.strictObject({
   status: z.enum(["running", "completed", "aborted"]),
   plannedTotalSec: field.wholeNumber,
   targetSec: field.optional(field.slotSeconds),
+  /** The curfew, as it fell on the night. */
+  offStageAt: field.optional(field.instant),
 });
 
 export const perfEntrySchema = z.strictObject({
@@ -20,6 +22,8 @@ export const perfEntrySchema = z.strictObject({
   performanceId: field.id,
   position: field.wholeNumber,
   kind: entryKind,
+  /** A plain value: the song may since have been deleted. */
+  songId: field.optional(field.id),
   title: field.requiredText(LIMITS.name, "The title is empty"),
   cue: field.optional(field.text(LIMITS.cue)),
   key: field.optional(field.text(LIMITS.name)),
@@ -27,6 +31,7 @@ export const perfEntrySchema = z.strictObject({
   plannedSec: field.slotSeconds,
   actualSec: field.optional(field.wholeNumber),
   outcome: z.enum(["completed", "skipped", "not_reached"]),
+  playedOrder: field.optional(field.wholeNumber),
 });
 
 export const perfEventSchema = z.strictObject({
@@ -41,8 +46,17 @@ export const perfEventSchema = z.strictObject({
     "complete_entry",
     "finish",
     "abort",
+    "undo",
+    "play_now",
+    "play_next",
+    "drop",
+    "keep",
+    "add",
   ]),
+  /** The entry that was current. */
   entryPosition: field.optional(field.wholeNumber),
+  /** The entry that was moved, dropped, kept or added. */
+  targetPosition: field.optional(field.wholeNumber),
   at: field.instant,
   monoMs: field.wholeNumber,
 });

@@ -16,6 +16,8 @@ export const setlistSchema = z.strictObject({
   venueName: field.optional(field.text(LIMITS.name)),
   venueNotes: field.optional(field.text(LIMITS.notes)),
   targetSec: field.optional(field.slotSeconds),
+  /** A time of day, HH:mm. */
+  offStageBy: field.optional(z.iso.time({ precision: -1 })),
   createdAt: field.instant,
   updatedAt: field.instant,
 });

@@ -23,5 +23,5 @@ export type Song = z.output<typeof songSchema>;
 export type SongDraft = Omit<Song, "createdAt" | "updatedAt">;
 export type SongSummary = Pick<
   Song,
-  "id" | "title" | "artist" | "key" | "bpm" | "targetSec"
+  "id" | "title" | "artist" | "key" | "bpm" | "cue" | "targetSec"
 >;

@@ -1,7 +1,12 @@
-import type { TimerState } from "@/lib/timer/fold";
-import { statusWord, type Readout } from "@/lib/timer/readout";
+import { placeInSet, statusWord, type Readout } from "@/lib/timer/readout";
+import type { TimerState } from "@/lib/timer/state";
 
-const SPOKEN_STATUS = { PAUSED: "Paused", OVER: "Over time", "": "Running" };
+const SPOKEN_STATUS = {
+  READY: "Standing by",
+  PAUSED: "Paused",
+  OVER: "Over time",
+  "": "Running",
+};
 
 /** For a screen reader. It changes with the entry or status, not the seconds. */
 export function stageAnnouncement(
@@ -9,8 +14,8 @@ export function stageAnnouncement(
   timer: TimerState,
   readout: Readout,
 ): string {
-  const entry = entries[timer.position];
+  const entry = entries[timer.current ?? -1];
   if (!entry) return "End of the set. Finish to see the summary.";
   const status = SPOKEN_STATUS[statusWord(timer, readout)];
-  return `${status}. ${entry.title}, ${timer.position + 1} of ${entries.length}.`;
+  return `${status}. ${entry.title}, ${placeInSet(timer)}.`;
 }

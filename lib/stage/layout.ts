@@ -5,19 +5,18 @@ export const STAGE_MARGIN = 12;
 export const PROGRESS_HEIGHT = 18;
 
 /** The height of each row of text, in units of the largest base size that fits. */
-const ROWS = {
-  title: 3.2,
-  key: 1.3,
-  cue: 3,
-  status: 1.6,
-  next: 1.4,
-  nextDetail: 1.2,
-  figure: 1.35,
-};
+const ROWS = { title: 3.1, key: 1.3, cue: 2.8, figure: 1.28 };
+const FIGURE_ROWS = 3;
+
+/** Shares of their row's width. */
+const UNDO_SHARE = 0.58;
+const OVER_SHARE = 0.46;
 
 /** Room for the system's text size to grow, unless normal text would be tiny. */
 const TEXT_HEADROOM = 1.2;
-const LEGIBLE_UNIT = 13.5;
+const LEGIBLE_UNIT = 15;
+/** What the rest of the countdown's column needs, with the phone on its side. */
+const LEAST_BESIDE_COUNTDOWN = 166;
 
 export type StageLayout = ReturnType<typeof layOutStage>;
 
@@ -27,11 +26,11 @@ export type StageLayout = ReturnType<typeof layOutStage>;
  */
 export function layOutStage(width: number, height: number, textScale: number) {
   const isWide = width > height;
-  const isCompact = height < (isWide ? 380 : 640);
+  const isCompact = height < (isWide ? 380 : 680);
   const innerWidth = width - 2 * STAGE_MARGIN;
   const bodyHeight = height - TOUCH_SIZE - STAGE_MARGIN;
   const columnGap = isWide ? 20 : 0;
-  const mainWidth = isWide ? Math.round(innerWidth * 0.58) : innerWidth;
+  const mainWidth = isWide ? Math.round(innerWidth * 0.56) : innerWidth;
   const sideWidth = isWide ? innerWidth - columnGap - mainWidth : innerWidth;
 
   const controls = isCompact
@@ -39,15 +38,20 @@ export function layOutStage(width: number, height: number, textScale: number) {
     : { primary: 92, gap: 24, secondary: 60, margin: 14 };
   const controlsHeight = controls.primary + controls.gap + controls.secondary;
   const countdownHeight = Math.floor(
-    Math.min(mainWidth / 2.4, bodyHeight * (isWide ? 0.42 : 0.22)),
+    Math.min(
+      mainWidth / 2.4,
+      bodyHeight * (isWide ? 0.42 : 0.2),
+      bodyHeight - LEAST_BESIDE_COUNTDOWN,
+    ),
   );
+  // The status shares its line with Undo, and the Next line is a button too.
+  const lineHeight = Math.max(TOUCH_SIZE, Math.floor(height * 0.07));
 
-  const figureColumns = sideWidth < 280 ? 1 : 2;
-  const mainRows = ROWS.title + ROWS.key + ROWS.cue + ROWS.status;
-  const sideRows =
-    ROWS.next + ROWS.nextDetail + (4 / figureColumns) * ROWS.figure;
-  const mainFixed = countdownHeight + PROGRESS_HEIGHT;
-  const sideFixed = controlsHeight + controls.margin;
+  const mainRows = ROWS.title + ROWS.key + ROWS.cue;
+  const sideRows = FIGURE_ROWS * ROWS.figure;
+  const mainFixed = countdownHeight + PROGRESS_HEIGHT + lineHeight;
+  const sideFixed =
+    controlsHeight + lineHeight + controls.margin * (isWide ? 1 : 2);
   const roomyUnit = isWide
     ? Math.min(
         (bodyHeight - mainFixed) / mainRows,
@@ -69,7 +73,21 @@ export function layOutStage(width: number, height: number, textScale: number) {
     maxSize: maxUnits * unit,
     minSize,
   });
-  const figureWidth = figureColumns === 1 ? sideWidth : sideWidth / 2;
+  const partOfLine = (share: number, maxUnits: number): TextBox => {
+    const boxHeight = Math.floor(lineHeight * share);
+    const maxSize = Math.min(
+      maxUnits * Math.max(unit, LEGIBLE_UNIT),
+      boxHeight / 1.25,
+    );
+    return {
+      width: sideWidth,
+      height: boxHeight,
+      maxSize,
+      minSize: 0.8 * maxSize,
+    };
+  };
+  const overWidth = Math.floor(sideWidth * OVER_SHARE);
+  const undoWidth = Math.floor(mainWidth * UNDO_SHARE);
 
   return {
     isWide,
@@ -77,16 +95,27 @@ export function layOutStage(width: number, height: number, textScale: number) {
     mainWidth,
     sideWidth,
     countdownHeight,
+    lineHeight,
+    undoWidth,
     controls: { ...controls, height: controlsHeight },
     /** For the top bar, whose width holds less than the rows below it. */
-    barTextSize: Math.min(unit * 0.95, innerWidth / 18, 26),
-    buttonTextSize: Math.min(unit * 1.25, sideWidth / 13, 32),
+    barTextSize: Math.min(
+      Math.max(unit, LEGIBLE_UNIT) * 0.95,
+      innerWidth / 20,
+      26,
+    ),
+    buttonTextSize: Math.min(
+      Math.max(unit, LEGIBLE_UNIT) * 1.25,
+      sideWidth / 13,
+      32,
+    ),
+    statusSize: Math.min(lineHeight / 1.5, (mainWidth - undoWidth) / 5.6),
     title: box("title", mainWidth, 2.2, 1.25 * unit),
     key: box("key", mainWidth, 1.05, 0.6 * largestUnit),
     cue: box("cue", mainWidth, 1.2, 1),
-    status: box("status", mainWidth, 1.3, 1),
-    next: box("next", sideWidth, 1.12, 0.9 * unit),
-    nextDetail: box("nextDetail", sideWidth, 0.92, 0.75 * unit),
-    figure: box("figure", figureWidth, 1.05, 1),
+    next: partOfLine(0.5, 1.12),
+    nextDetail: partOfLine(0.41, 0.92),
+    figure: box("figure", sideWidth - overWidth, 1, 1),
+    over: { width: overWidth, maxSize: 2 * largestUnit },
   };
 }

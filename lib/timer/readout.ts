@@ -1,4 +1,12 @@
-import { activeMsAt, type Plan, type TimerState } from "./fold";
+import type { Performance } from "@/lib/records/performance";
+import { activeMsAt, endedCount, type Plan, type TimerState } from "./state";
+
+/** The two things that say when a set must be over. */
+export type Slot = Pick<Performance, "targetSec" | "offStageAt">;
+
+export type Moment = { timeMs: number; wallMs: number };
+
+export type TimeOver = { sec: number; against: "Target" | "Curfew" };
 
 /** The stage's figures at one moment. */
 export type Readout = {
@@ -8,36 +16,67 @@ export type Readout = {
   progress: number;
   elapsedSec: number;
   remainingSec: number;
-  /** The planned time still to play: the set ends this long from now. */
-  leftMs: number;
-  overTargetSec: number | null;
+  /** On the wall clock, if the rest goes to plan. */
+  entryEndsWallMs: number;
+  endsWallMs: number;
+  over: TimeOver | null;
   /** When the digits next change, on the performance's timeline. */
   changesAtMs: number;
 };
 
+/** For a set that ends at that moment: the worse of the target and the curfew. */
+export function timeOver(
+  { targetSec, offStageAt }: Slot,
+  end: Moment,
+): TimeOver | null {
+  const target =
+    targetSec === null ? null : Math.floor(end.timeMs / 1000) - targetSec;
+  const curfew =
+    offStageAt === null
+      ? null
+      : Math.floor((end.wallMs - Date.parse(offStageAt)) / 1000);
+  if (curfew !== null && (target === null || curfew > target)) {
+    return { sec: curfew, against: "Curfew" };
+  }
+  return target === null ? null : { sec: target, against: "Target" };
+}
+
+export const later = ({ timeMs, wallMs }: Moment, ms: number): Moment => ({
+  timeMs: timeMs + ms,
+  wallMs: wallMs + ms,
+});
+
+/** The slot has not begun before the start, and stands still after the last entry. */
+function slotMoment(state: TimerState, now: Moment): Moment {
+  if (state.phase === "unstarted") return { timeMs: 0, wallMs: now.wallMs };
+  if (state.phase !== "done") return now;
+  return { timeMs: state.lastEventMs, wallMs: Date.parse(state.lastEventAt) };
+}
+
 export function readoutAt(
   plan: Plan,
-  targetSec: number | null,
+  slot: Slot,
   state: TimerState,
-  timeMs: number,
+  now: Moment,
 ): Readout {
-  const plannedSec = plan[state.position]?.plannedSec ?? 0;
+  const { timeMs } = now;
+  const plannedSec = plan[state.current ?? -1]?.plannedSec ?? 0;
   const activeMs = activeMsAt(state, timeMs);
   const activeSec = Math.floor(activeMs / 1000);
   const countdownSec = plannedSec - activeSec;
-  const leftMs =
-    Math.max(0, plannedSec * 1000 - activeMs) + state.laterSec * 1000;
-  const slotMs = (state.phase === "done" ? state.lastEventMs : timeMs) + leftMs;
-  // In a pause the countdown stands still, and the time over target moves.
-  const movingMs = state.phase === "running" ? activeMs : timeMs + leftMs;
+  const entryLeftMs = Math.max(0, plannedSec * 1000 - activeMs);
+  const entryEnd = later(slotMoment(state, now), entryLeftMs);
+  const end = later(entryEnd, state.laterSec * 1000);
+  // In a pause the countdown stands still, and the time over moves.
+  const movingMs = state.phase === "running" ? activeMs : timeMs + entryLeftMs;
   return {
     countdownSec,
     progress: countdownSec > 0 ? activeSec / plannedSec : 1,
     elapsedSec: Math.round(state.playedMs / 1000) + activeSec,
     remainingSec: Math.max(0, countdownSec) + state.laterSec,
-    leftMs,
-    overTargetSec:
-      targetSec === null ? null : Math.floor(slotMs / 1000) - targetSec,
+    entryEndsWallMs: entryEnd.wallMs,
+    endsWallMs: end.wallMs,
+    over: timeOver(slot, end),
     changesAtMs: timeMs + 1000 - (movingMs % 1000),
   };
 }
@@ -49,6 +88,21 @@ export function isClosing({ countdownSec }: Readout): boolean {
 }
 
 export function statusWord(state: TimerState, { countdownSec }: Readout) {
+  if (state.phase === "unstarted") return "READY";
   if (state.phase === "paused") return "PAUSED";
   return countdownSec < 0 ? "OVER" : "";
+}
+
+/** "3 of 14". Dropped entries are left out. */
+export function placeInSet(state: TimerState): string {
+  const reached = endedCount(state) + (state.current === null ? 0 : 1);
+  return `${reached} of ${reached + state.laterCount}`;
+}
+
+const UNDO_OFFER_MS = 30_000;
+
+/** Undo is on the stage itself only briefly, so that a stray one costs little. */
+export function isUndoOffered({ lastEnded }: TimerState, timeMs: number) {
+  if (!lastEnded || lastEnded.isOvertaken) return false;
+  return timeMs - lastEnded.endedMs < UNDO_OFFER_MS;
 }

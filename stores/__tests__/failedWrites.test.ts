@@ -10,13 +10,22 @@ const TAPS_BEFORE = {
   complete_entry: [],
   finish: ["complete_entry", "complete_entry"],
   abort: [],
+  undo: ["skip"],
+  play_now: [],
+  play_next: [],
+  drop: [],
+  keep: ["drop"],
+  add: [],
 };
+
+const tap = (phone, type) =>
+  phone.tap(type, /play|drop|keep/.test(type) ? { position: 1 } : {});
 
 async function readyFor(type) {
   const phone = await Phone.performing([60, 60]);
   for (const earlier of TAPS_BEFORE[type]) {
     await phone.wait(1000);
-    await phone.tap(earlier);
+    await tap(phone, earlier);
   }
   await phone.wait(1234);
   return phone;
@@ -34,7 +43,7 @@ describe.each([false, true])(
           statements += 1;
           return work();
         };
-        await untroubled.tap(type);
+        await tap(untroubled, type);
         expect(statements).toBeGreaterThanOrEqual(4);
 
         for (let index = 0; index < statements; index++) {
@@ -42,7 +51,7 @@ describe.each([false, true])(
           const before = { rows: dump(phone.raw), timer: phone.live.timer };
           const tappedAt = toIso(phone.wallMs);
           phone.failStatement(index, { afterRunning });
-          await phone.tap(type);
+          await tap(phone, type);
 
           const hasCommitted = afterRunning && index === statements - 1;
           if (!hasCommitted) {
@@ -112,7 +121,7 @@ test("a transaction left open never lets a half-written tap show", async () => {
     return work();
   };
   await phone.tap("skip");
-  expect(phone.live.timer.position).toBe(0);
+  expect(phone.live.timer.current).toBe(0);
   expect(phone.live.unsavedTap.type).toBe("skip");
 
   phone.mendDisk();
@@ -133,7 +142,7 @@ async function afterUnconfirmedSkip() {
   await phone.tap("skip");
   expect(phone.stored().trail.at(-1)).toEqual(["skip", 0, 1234]);
   expect(phone.live).toMatchObject({
-    timer: { position: 0 },
+    timer: { current: 0 },
     unsavedTap: { type: "skip", trouble: "unknown" },
   });
   phone.mendDisk();
@@ -159,7 +168,7 @@ test.each([
   await act(phone);
   expect(phone.live).toMatchObject({
     unsavedTap: null,
-    timer: { position: 1 },
+    timer: { current: 1 },
   });
   expect(phone.stored().trail.slice(1)).toEqual([["skip", 0, 1234], ...later]);
 });
@@ -213,7 +222,7 @@ test("a late answer takes its notice away", async () => {
   await phone.settle();
   expect(phone.live).toMatchObject({
     unsavedTap: null,
-    timer: { position: 1 },
+    timer: { current: 1 },
   });
 });
 

@@ -1,6 +1,7 @@
 import { saveSetlist } from "@/db/setlists";
+import { isUndoOffered } from "@/lib/timer/readout";
 import { Phone } from "@/test/phone";
-import { NOW, setDraft } from "@/test/records";
+import { NOW, saveFriday, setDraft } from "@/test/records";
 
 test("the screen and the haptic follow the commit", async () => {
   const phone = await Phone.performing([60, 60]);
@@ -8,13 +9,13 @@ test("the screen and the haptic follow the commit", async () => {
   const atCommit = [];
   phone.connection.intercept = (source, work) => {
     if (source === "COMMIT") {
-      atCommit.push([phone.live.timer.position, phone.haptics]);
+      atCommit.push([phone.live.timer.current, phone.haptics]);
     }
     return work();
   };
   await phone.tap("complete_entry");
   expect(atCommit).toEqual([[0, 0]]);
-  expect([phone.live.timer.position, phone.haptics]).toEqual([1, 1]);
+  expect([phone.live.timer.current, phone.haptics]).toEqual([1, 1]);
 });
 
 test("a tap keeps its own time through a slow commit", async () => {
@@ -32,9 +33,12 @@ test("a tap keeps its own time through a slow commit", async () => {
 test("a stale command writes nothing", async () => {
   const phone = await Phone.performing([60, 60, 60]);
   await phone.wait(1000);
-  await Promise.all([phone.stage.tap("skip", 1), phone.stage.tap("pause", 1)]);
+  await Promise.all([
+    phone.stage.tap({ type: "skip" }, 1),
+    phone.stage.tap({ type: "pause" }, 1),
+  ]);
   await phone.wait(1000);
-  await phone.stage.tap("skip", 1);
+  await phone.stage.tap({ type: "skip" }, 1);
   expect(phone.stored().trail.slice(1)).toEqual([["skip", 0, 1000]]);
 });
 
@@ -111,9 +115,9 @@ test("rebuild replaces a corrupted state with the trail's", async () => {
   await phone.wait(1000);
   await phone.tap("skip");
   await phone.wait(2000);
-  phone.live.timer.position = 7;
+  phone.live.timer.current = 7;
   await phone.stage.rebuild();
-  expect(phone.live.timer.position).toBe(1);
+  expect(phone.live.timer.current).toBe(1);
   expect(phone.live.readout.countdownSec).toBe(58);
 });
 
@@ -132,3 +136,54 @@ test("the lock lasts 600 ms from when the entry shows, however slow its commit",
   await phone.tap("skip");
   expect(phone.stored().trail).toHaveLength(3);
 });
+
+test("standing by writes nothing, and its figures follow the clock until the start", async () => {
+  const phone = new Phone();
+  await phone.launch();
+  await saveFriday(phone.database, [240, 180], 600, "21:10");
+  const before = phone.rows("SELECT total_changes()");
+  await phone.stage.standBy("Friday");
+  expect(phone.live.readout.over).toEqual({ sec: -180, against: "Target" });
+  await phone.wait(300_000);
+  await phone.tap("complete_entry");
+  expect(phone.live.readout).toMatchObject({
+    countdownSec: 240,
+    endsWallMs: NOW + 720_000,
+    over: { sec: 120, against: "Curfew" },
+  });
+  expect(phone.rows("SELECT total_changes()")).toEqual(before);
+  await phone.start();
+  expect(phone.live.performance).toMatchObject({
+    startedAt: "2027-01-09T21:05:00.000Z",
+    offStageAt: "2027-01-09T21:10:00.000Z",
+  });
+});
+
+test("the limit of 500 entries includes added ones", async () => {
+  const phone = await Phone.performing(Array(499).fill(60));
+  await phone.tap("add");
+  await phone.tap("add");
+  expect(phone.stored().entries).toHaveLength(500);
+  expect(phone.live.unsavedTap).toBeNull();
+});
+
+test.each([
+  ["a Complete", [], 29_999, true],
+  ["30 s", [], 30_000, false],
+  ["a Drop", ["drop"], 0, true],
+  ["a Play now", ["play_now"], 0, false],
+  ["an encore", ["skip", "skip", "add"], 0, false],
+  ["undoing the second of two", ["skip", "undo"], 0, true],
+])(
+  "after %s, Undo on stage is as it should be",
+  async (_, taps, waitMs, isOffered) => {
+    const phone = await Phone.performing([60, 60, 60]);
+    for (const type of ["complete_entry", ...taps]) {
+      await phone.wait(1000);
+      await phone.tap(type, /play|drop/.test(type) ? { position: 2 } : {});
+    }
+    await phone.wait(waitMs);
+    expect(phone.stored().trail).toHaveLength(2 + taps.length);
+    expect(isUndoOffered(phone.live.timer, phone.live.timeMs)).toBe(isOffered);
+  },
+);

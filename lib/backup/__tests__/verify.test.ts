@@ -145,6 +145,37 @@ test.each([
   expect(await causeOfRefusal(change(await ownFile()))).toContain(cause);
 });
 
+const addedEntry = ({ perfEntries }) => ({
+  ...perfEntries[0],
+  id: "added",
+  kind: "song",
+  position: perfEntries.length,
+  outcome: "not_reached",
+  actualSec: null,
+  playedOrder: null,
+});
+
+/** Adds an entry right after the start, and drops it. */
+function addOnStage(payload, entry) {
+  const [start] = payload.events;
+  const targetPosition = payload.perfEntries.length;
+  const events = ["add", "drop"].map((type) => ({
+    ...start,
+    id: type,
+    type,
+    targetPosition,
+  }));
+  payload.events.splice(1, 0, ...events);
+  payload.events.forEach((event, seq) => (event.seq = seq));
+  if (entry) payload.perfEntries.push(entry);
+  return payload;
+}
+
+test("an entry added on stage is accepted with its event", async () => {
+  const payload = addOnStage(smallPayload(), addedEntry(smallPayload()));
+  expect((await verify(backupText(payload))).payload).toEqual(payload);
+});
+
 test.each([
   ["A song has", (p) => (p.songs[0].bpm = 5)],
   [NEWER, (p) => (p.songs[0].lyrics = "")],
@@ -162,6 +193,11 @@ test.each([
   ["does not match", (p) => (p.perfEntries[0].actualSec += 1)],
   ["does not match", (p) => (p.performances[0].status = "aborted")],
   ["does not match", (p) => p.events.pop()],
+  ["does not match", (p) => (p.perfEntries[0].playedOrder = 1)],
+  ["does not match", (p) => (p.events[1].targetPosition = 0)],
+  ["does not match", (p) => p.perfEntries.push(addedEntry(p))],
+  ["does not match", (p) => addOnStage(p, null)],
+  ["does not match", (p) => addOnStage(p, { ...addedEntry(p), kind: "break" })],
   ["does not match", (p) => p.events.splice(1, 1)],
 ])("a good checksum does not excuse: %s", async (cause, spoil) => {
   const payload = smallPayload();

@@ -1,4 +1,10 @@
-import { dateEcho, setForm, setFormValues } from "@/lib/input/setForm";
+import {
+  curfewAsPm,
+  curfewEcho,
+  dateEcho,
+  setForm,
+  setFormValues,
+} from "@/lib/input/setForm";
 import { songForm, songFormValues } from "@/lib/input/songForm";
 import { joinTagField, splitTagField } from "@/lib/input/tags";
 
@@ -94,4 +100,16 @@ test.each([
   ],
 ])("%j is refused", (typed, message) => {
   expect(errorOf(set(typed))).toContain(message);
+});
+
+test.each([
+  ["22:30", "10:30 pm", undefined],
+  ["10:30", "10:30 am", "10:30 pm"],
+  ["1.00", "1:00 am", "1:00 pm"],
+  ["1 am", "1:00 am", undefined],
+  ["0:30", "12:30 am", undefined],
+  ["12:00", "12:00 pm", undefined],
+  ["25:00", "", undefined],
+])("Off stage by %j reads as %j, and offers %j", (typed, echo, offer) => {
+  expect([curfewEcho(typed), curfewAsPm(typed)]).toEqual([echo, offer]);
 });
