@@ -37,6 +37,7 @@ export default (): ExpoConfig => {
       bundler: "metro",
       output: "single",
       favicon: "./assets/images/icon.png",
+      backgroundColor: ICON_BACKGROUND,
     },
     plugins: [
       "expo-router",

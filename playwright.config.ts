@@ -15,6 +15,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     timezoneId: "Europe/London",
+    serviceWorkers: "block",
     launchOptions: { executablePath: findBrowser() },
   },
 });

@@ -45,27 +45,32 @@ for (const [colorScheme, viewport] of [
   });
 }
 
-test("no screen asks for anything but the app's own files", async ({
-  app,
-  page,
-  context,
-}) => {
-  const requests = [];
-  context.on("request", (request) =>
-    requests.push(`${request.method()} ${request.url()}`),
-  );
-  page.on("websocket", (socket) => requests.push(socket.url()));
-  await page.addInitScript(
-    "navigator.storage.persist = async () => (window.hasAskedToPersist = true)",
-  );
-  await tour(app, () => {});
+test.describe(() => {
+  test.use({ serviceWorkers: "allow" });
+  test("no screen asks for anything but the app's own files", async ({
+    app,
+    page,
+    context,
+  }) => {
+    const requests = [];
+    context.on("request", (request) =>
+      requests.push(`${request.method()} ${request.url()}`),
+    );
+    page.on("websocket", (socket) => requests.push(socket.url()));
+    await page.addInitScript(
+      "navigator.storage.persist = async () => (window.hasAskedToPersist = true)",
+    );
+    await tour(app, () => {});
 
-  const isOwnFile = (request) =>
-    request.startsWith(`GET ${app.origin}/`) &&
-    existsSync(`dist${decodeURIComponent(new URL(request.slice(4)).pathname)}`);
-  expect(requests.length).toBeGreaterThan(5);
-  expect(requests.filter((request) => !isOwnFile(request))).toEqual([]);
-  expect(await page.evaluate("window.hasAskedToPersist")).toBe(true);
+    const isOwnFile = (request) =>
+      request.startsWith(`GET ${app.origin}/`) &&
+      existsSync(
+        `dist${decodeURIComponent(new URL(request.slice(4)).pathname)}`,
+      );
+    expect(requests.length).toBeGreaterThan(5);
+    expect(requests.filter((request) => !isOwnFile(request))).toEqual([]);
+    expect(await page.evaluate("window.hasAskedToPersist")).toBe(true);
+  });
 });
 
 test("the launch loads at most 3 MB of script, and no backup, CSV or network code", async ({

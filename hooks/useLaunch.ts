@@ -1,10 +1,12 @@
 import { useEffect, useState } from "react";
 import { hide as hideSplash } from "expo-splash-screen";
+import { useStore } from "zustand";
 
 import { database } from "@/db/open";
 import { clock } from "@/platform/clock";
 import { loadFonts } from "@/platform/fonts";
 import { hapticTap } from "@/platform/haptics";
+import { keepOffline } from "@/platform/offline";
 import { createStageStore } from "@/stores/stageStore";
 import type { Services } from "./useServices";
 
@@ -54,6 +56,11 @@ export function useLaunch() {
   useEffect(() => {
     if (result.status !== "opening") hideSplash();
   }, [result]);
+
+  const isGigRunning = useStore(services.stage.state, ({ live }) => !!live);
+  useEffect(() => {
+    if (result.status === "ready") keepOffline({ isGigRunning });
+  }, [result, isGigRunning]);
 
   function relaunch() {
     if (result.status === "unanswered") database.interrupt();

@@ -36,6 +36,6 @@ export async function moveDatabaseFiles(name: string) {
     const newName = isJournal ? `${name}-journal` : name;
     await onceReleased(() => handle.move(folder, newName));
   }
-  // expo-sqlite fills its pool only when there is none.
+  // What is left has no data, but may have a spoilt header.
   await onceReleased(() => root.removeEntry(pool.name, { recursive: true }));
 }

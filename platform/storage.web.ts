@@ -1,4 +1,4 @@
-import { Refusal } from "@/lib/errors";
+import { messageOf, Refusal } from "@/lib/errors";
 
 export const DATABASE_NAME = "setlist.db";
 
@@ -10,6 +10,31 @@ const WAIT_FOR_LOCK_MS = 1500;
 
 let isClaimed = false;
 
+async function checkBrowser() {
+  if (!window.isSecureContext) {
+    throw new Refusal(
+      "This browser stores data only for pages on https or localhost. Open the app from such an address.",
+    );
+  }
+  const needs = [
+    navigator.storage?.getDirectory,
+    navigator.locks,
+    AbortSignal.timeout,
+    globalThis.WebAssembly,
+  ];
+  if (!needs.every(Boolean)) {
+    throw new Refusal(
+      "This browser lacks features that the app needs to store data. Open the app in a current Chrome or Firefox.",
+    );
+  }
+  await navigator.storage.getDirectory().catch((error) => {
+    throw new Refusal(
+      "This browser will not let the app store data. Leave private browsing, or allow this site to store data.",
+      messageOf(error),
+    );
+  });
+}
+
 /**
  * Holds a lock for the page's life. Only one page can open the database, and
  * the lock also keeps this one out of the back-forward cache, where it would
@@ -17,11 +42,7 @@ let isClaimed = false;
  */
 export async function claimStorage(): Promise<void> {
   if (isClaimed) return;
-  if (!window.isSecureContext) {
-    throw new Refusal(
-      "This browser stores data only for pages on https or localhost. Open the app from such an address.",
-    );
-  }
+  await checkBrowser();
   const signal = AbortSignal.timeout(WAIT_FOR_LOCK_MS);
   isClaimed = await new Promise<boolean>((resolve, reject) => {
     navigator.locks

@@ -18,4 +18,6 @@ export function buildWeb(folder = "dist", env = {}) {
   for (const route of routes) {
     cpSync(join(folder, "index.html"), join(folder, route, "index.html"));
   }
+  // Last, as it records a hash of every file.
+  run(`tsx scripts/offline ${folder}`);
 }

@@ -6,6 +6,7 @@ import { APP_INFO } from "@/platform/appInfo";
 import { BackupSection } from "./backupSection";
 import { ExportSection } from "./exportSection";
 import { FeedbackSection } from "./feedbackSection";
+import { OfflineSection } from "./offlineSection";
 import { PedalSetting } from "./pedalSetting";
 import { Section } from "./section";
 import { SetAsideFiles } from "./setAsideFiles";
@@ -27,6 +28,7 @@ export function SettingsView() {
         <BackupSection />
         <SetAsideFiles />
         <ExportSection />
+        <OfflineSection />
         <FeedbackSection />
         <Caption>Setlist Timer {APP_INFO.appVersion}</Caption>
       </Scroll>

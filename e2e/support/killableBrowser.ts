@@ -21,7 +21,7 @@ const FLAGS = [
 ];
 
 /** A browser profile on disk, whose browser can be killed and started again. */
-export function createProfile() {
+export function createProfile({ allowsServiceWorkers = false } = {}) {
   const folder = mkdtempSync(join(tmpdir(), "setlist-profile-"));
   let kill = async () => {};
 
@@ -50,6 +50,9 @@ export function createProfile() {
         await chromium.connectOverCDP(address, { isLocal: true })
       ).contexts();
       if (!context) break;
+      if (!allowsServiceWorkers) {
+        await context.addInitScript("delete Navigator.prototype.serviceWorker");
+      }
       const page = await context.newPage();
       await page.setViewportSize({ width: 390, height: 844 });
       return page;
