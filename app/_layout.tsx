@@ -1,7 +1,6 @@
 import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
-import { AppFrame } from "@/components/shell/appFrame";
 import { RootNavigator } from "@/components/shell/rootNavigator";
 import { clearSpentShares } from "@/platform/files";
 import { keepListsDrawing } from "@/platform/listScheduling";
@@ -13,10 +12,8 @@ keepListsDrawing();
 export default function RootLayout() {
   useEffect(clearSpentShares, []);
   return (
-    <AppFrame>
-      <GestureHandlerRootView>
-        <RootNavigator />
-      </GestureHandlerRootView>
-    </AppFrame>
+    <GestureHandlerRootView>
+      <RootNavigator />
+    </GestureHandlerRootView>
   );
 }

@@ -1,14 +1,14 @@
 import { isSameValue } from "@/lib/collections";
 import { duplicateOf } from "@/lib/records/duplicate";
+import { toEntryDraft } from "@/lib/records/entry";
 import { stampsForSave } from "@/lib/records/revision";
-import {
-  toEntryDraft,
-  type PlannedEntry,
-  type SetEntry,
-  type Setlist,
-  type SetlistDraft,
-  type SetPlan,
-  type SetSummary,
+import type {
+  PlannedEntry,
+  SetEntry,
+  Setlist,
+  SetlistDraft,
+  SetPlan,
+  SetSummary,
 } from "@/lib/records/setlist";
 import { sortKey } from "@/lib/search";
 import type { Sql } from "./database";

@@ -1,4 +1,4 @@
-import { UNLABELLED_BREAK } from "@/lib/records/setlist";
+import { UNLABELLED_BREAK } from "@/lib/records/entry";
 
 // Rules that several queries share. They are temporary, made at each launch,
 // so that they are no part of the stored schema.

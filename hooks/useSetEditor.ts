@@ -6,7 +6,7 @@ import { isSameValue } from "@/lib/collections";
 import { entryProblem } from "@/lib/input/entryRows";
 import { editsOfSaved, typedSetOf } from "@/lib/input/setEdits";
 import { setForm, withSavedEventAt } from "@/lib/input/setForm";
-import { toEntryDraft } from "@/lib/records/setlist";
+import { toEntryDraft } from "@/lib/records/entry";
 import { clock } from "@/platform/clock";
 import { newId } from "@/platform/ids";
 import { useAction } from "./useAction";

@@ -10,6 +10,11 @@ const WAIT_FOR_LOCK_MS = 1500;
 
 let isClaimed = false;
 
+declare global {
+  /** The build's page asks for the lock before its scripts have loaded. */
+  var holdsStorageLock: Promise<boolean> | undefined;
+}
+
 async function checkBrowser() {
   if (!window.isSecureContext) {
     throw new Refusal(
@@ -35,6 +40,18 @@ async function checkBrowser() {
   });
 }
 
+function waitForLock() {
+  const signal = AbortSignal.timeout(WAIT_FOR_LOCK_MS);
+  return new Promise<boolean>((resolve, reject) => {
+    navigator.locks
+      .request("setlist-database", { signal }, () => {
+        resolve(true);
+        return new Promise(() => {});
+      })
+      .catch((error) => (signal.aborted ? resolve(false) : reject(error)));
+  });
+}
+
 /**
  * Holds a lock for the page's life. Only one page can open the database, and
  * the lock also keeps this one out of the back-forward cache, where it would
@@ -43,15 +60,7 @@ async function checkBrowser() {
 export async function claimStorage(): Promise<void> {
   if (isClaimed) return;
   await checkBrowser();
-  const signal = AbortSignal.timeout(WAIT_FOR_LOCK_MS);
-  isClaimed = await new Promise<boolean>((resolve, reject) => {
-    navigator.locks
-      .request("setlist-database", { signal }, () => {
-        resolve(true);
-        return new Promise(() => {});
-      })
-      .catch((error) => (signal.aborted ? resolve(false) : reject(error)));
-  });
+  isClaimed = (await window.holdsStorageLock) || (await waitForLock());
   if (!isClaimed) {
     throw new Refusal(
       "The app is already open in another tab. Use that tab, or close it and try again.",

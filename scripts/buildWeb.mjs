@@ -1,6 +1,7 @@
 import { cpSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 
+import { putLaunchFirst } from "./launchFirst.mjs";
 import { run } from "./run.mjs";
 
 /**
@@ -11,6 +12,7 @@ import { run } from "./run.mjs";
  */
 export function buildWeb(folder = "dist", env = {}) {
   run(`expo export -p web --output-dir ${folder}`, env);
+  putLaunchFirst(folder);
   const routes = readdirSync("app", { recursive: true, encoding: "utf8" })
     .filter((file) => file.endsWith(".tsx") && !/[_+]/.test(file))
     .map((file) => file.replace(/\(\w+\).|(index)?\.tsx$/g, ""))

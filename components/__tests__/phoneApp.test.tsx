@@ -19,12 +19,16 @@ import {
 import { shareAsync } from "expo-sharing";
 import { openDatabaseAsync } from "expo-sqlite";
 
+import { AppFrame } from "@/components/shell/appFrame";
 import { database } from "@/db/open";
 import { saveSetting } from "@/db/settings";
 import { DOUBLE_TAP_GUARD } from "@/platform/touches";
 import { files } from "@/test/fakeFileSystem";
 import { saveFriday } from "@/test/records";
 import { openTestDatabase } from "@/test/sqlite";
+
+// Only Metro can list the routes. The testing library gives the router its own list.
+jest.mock("expo-router/_ctx", () => ({}));
 
 const keyModule = jest.requireMock(
   "../../node_modules/expo-key-event/build/ExpoKeyEventModule",
@@ -51,7 +55,7 @@ const button = (name) => screen.getByRole("button", { name });
 const shown = (testID) => screen.getByTestId(testID);
 
 async function launch(initialUrl) {
-  renderRouter("./app", { initialUrl });
+  renderRouter("./app", { initialUrl, wrapper: AppFrame });
   await pass(0);
   await pass(0);
 }

@@ -4,7 +4,7 @@ import { Scroll } from "@/components/ui/scroll";
 import { Sheet } from "@/components/ui/sheet";
 import { useForm } from "@/hooks/useForm";
 import { breakForm, type NewBreak } from "@/lib/input/setForm";
-import { UNLABELLED_BREAK } from "@/lib/records/setlist";
+import { UNLABELLED_BREAK } from "@/lib/records/entry";
 
 type Props = { onAdd(fields: NewBreak): void; onClose(): void };
 

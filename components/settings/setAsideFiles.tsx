@@ -7,7 +7,7 @@ import {
   useSetAsideFiles,
   useShareSetAsideFile,
   type SetAsideFile,
-} from "@/hooks/useDamage";
+} from "@/hooks/useRecovery";
 import { Section } from "./section";
 
 export function SetAsideFiles() {

@@ -1,5 +1,9 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 
@@ -7,8 +11,12 @@ import { Stage } from "@/components/stage/stage";
 import { WithPortalHost } from "@/components/ui/portal";
 import { useStageState } from "@/hooks/useStage";
 import { useStayAwake } from "@/hooks/useStayAwake";
+import { useTimeout } from "@/hooks/useTimeout";
 import { DOUBLE_TAP_GUARD } from "@/platform/touches";
+import { loadLaterScreens } from "./later";
 import { LaunchGate } from "./launchGate";
+
+const PROMPT_HEAD_START_MS = 50;
 
 void preventAutoHideAsync();
 
@@ -16,12 +24,15 @@ void preventAutoHideAsync();
 export function AppFrame({ children }: { children: ReactNode }) {
   return (
     <View style={styles.fill} {...DOUBLE_TAP_GUARD}>
-      <StatusBar />
-      <LaunchGate>
-        <WithPortalHost>
-          <StageOverRoutes>{children}</StageOverRoutes>
-        </WithPortalHost>
-      </LaunchGate>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {" "}
+        <StatusBar />
+        <LaunchGate>
+          <WithPortalHost>
+            <StageOverRoutes>{children}</StageOverRoutes>
+          </WithPortalHost>
+        </LaunchGate>
+      </SafeAreaProvider>
     </View>
   );
 }
@@ -30,11 +41,17 @@ export function AppFrame({ children }: { children: ReactNode }) {
 function StageOverRoutes({ children }: { children: ReactNode }) {
   const isOnStage = useStageState((state) => state.isOnStage);
   const isPrompting = useStageState(({ live }) => live?.awayMs != null);
+  // After Resume, the stage is drawn first.
+  const hasRoutes = useDeferredValue(!isPrompting);
   useStayAwake();
+  // While the prompt is being read, so that they are ready by Resume.
+  useTimeout(isPrompting, PROMPT_HEAD_START_MS, () =>
+    loadLaterScreens().catch(() => {}),
+  );
   return (
     <>
       <View style={styles.fill} aria-hidden={isOnStage}>
-        {!isPrompting && children}
+        {hasRoutes && children}
       </View>
       {isOnStage && <Stage />}
     </>

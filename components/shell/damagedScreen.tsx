@@ -12,7 +12,7 @@ import { WithPortalHost } from "@/components/ui/portal";
 import { ProgressLine } from "@/components/ui/progressLine";
 import { Scroll } from "@/components/ui/scroll";
 import { Caption, Text } from "@/components/ui/text";
-import { useRecoveryServices, useStartAfresh } from "@/hooks/useDamage";
+import { useRecoveryServices, useStartAfresh } from "@/hooks/useRecovery";
 import { useInspection } from "@/hooks/useRestore";
 import { ServicesContext } from "@/hooks/useServices";
 import { MissingData, type DamagedData } from "@/lib/errors";

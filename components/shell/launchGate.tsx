@@ -5,8 +5,8 @@ import { useLaunch, type LaunchResult } from "@/hooks/useLaunch";
 import { ServicesContext } from "@/hooks/useServices";
 import { useStageState } from "@/hooks/useStage";
 import { DamagedData, messageOf, Refusal } from "@/lib/errors";
-import { DamagedScreen } from "./damagedScreen";
 import { ErrorBoundary } from "./errorBoundary";
+import { Later } from "./later";
 import { ProblemScreen } from "./problemScreen";
 
 type Props = { children: ReactNode; onRelaunch(): void };
@@ -42,7 +42,7 @@ function NotOpened({
   }
   const { error } = result;
   if (error instanceof DamagedData) {
-    return <DamagedScreen damage={error} onRelaunch={onRelaunch} />;
+    return <Damaged damage={error} onRelaunch={onRelaunch} />;
   }
   const cause =
     error instanceof Refusal
@@ -62,7 +62,7 @@ function WhileSound({ children, onRelaunch }: Props) {
   // Damage elsewhere in the file is no reason to take the stage away.
   const isOnStage = useStageState((state) => state.isOnStage);
   if (damage && !isOnStage) {
-    return <DamagedScreen damage={damage} onRelaunch={onRelaunch} />;
+    return <Damaged damage={damage} onRelaunch={onRelaunch} />;
   }
   return (
     <ErrorBoundary
@@ -78,4 +78,8 @@ function WhileSound({ children, onRelaunch }: Props) {
       {children}
     </ErrorBoundary>
   );
+}
+
+function Damaged(props: Pick<Props, "onRelaunch"> & { damage: DamagedData }) {
+  return <Later>{({ DamagedScreen }) => <DamagedScreen {...props} />}</Later>;
 }

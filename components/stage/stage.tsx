@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { RunningOrder } from "@/components/order/runningOrder";
-import { SongSearch } from "@/components/order/songSearch";
+import { Later } from "@/components/shell/later";
 import { useHasDialog } from "@/components/ui/portal";
 import { usePedal } from "@/hooks/usePedal";
 import { useSetting } from "@/hooks/useSetting";
@@ -47,7 +47,9 @@ function Layers() {
       {layer === "order" && (
         <RunningOrder onAddSong={() => setLayer("search")} onClose={close} />
       )}
-      {layer === "search" && <SongSearch onClose={close} />}
+      {layer === "search" && (
+        <Later>{({ SongSearch }) => <SongSearch onClose={close} />}</Later>
+      )}
       {hasPedal && !layer && !hasDialog && <Pedal onStart={start.run} />}
     </>
   );

@@ -7,6 +7,9 @@ import { prepareConnection } from "@/db/prepare";
 
 const SCRIPTS = "/_expo/static/js/web";
 
+export const workerPath = () =>
+  `${SCRIPTS}/${readdirSync(`dist${SCRIPTS}`).find((name) => name.startsWith("worker-"))}`;
+
 /** Runs in a bare page: gives it `ask`, a line to expo-sqlite's own worker. */
 const startWorker = (url: string) => `{
   const worker = new Worker(${JSON.stringify(url)});
@@ -60,13 +63,10 @@ export async function withDatabase<T>(
   origin: string,
   job: (database: Database) => Promise<T>,
 ): Promise<T> {
-  const file = readdirSync(`dist${SCRIPTS}`).find((name) =>
-    /^worker-.*\.js$/.test(name),
-  );
   await page.goto(`${origin}/metadata.json`);
   const database = createDatabase({
     async connect() {
-      await page.evaluate(startWorker(`${SCRIPTS}/${file}`));
+      await page.evaluate(startWorker(workerPath()));
       await page.evaluate(() =>
         ask("open", { databasePath: "./setlist.db", options: {} }),
       );

@@ -1,11 +1,8 @@
 import { sumBy } from "@/lib/collections";
 import { formatDuration } from "@/lib/format";
+import { UNLABELLED_BREAK } from "@/lib/records/entry";
 import { songSeconds } from "@/lib/records/fields";
-import {
-  UNLABELLED_BREAK,
-  type EntryDraft,
-  type PlannedEntry,
-} from "@/lib/records/setlist";
+import type { EntryDraft, PlannedEntry } from "@/lib/records/setlist";
 import type { SongSummary } from "@/lib/records/song";
 import { parseDuration } from "./duration";
 import { breakForm } from "./setForm";

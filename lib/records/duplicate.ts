@@ -1,6 +1,7 @@
 import { LIMITS } from "@/constants/limits";
 import { shorten } from "@/lib/text";
-import { toEntryDraft, type SetlistDraft, type SetPlan } from "./setlist";
+import { toEntryDraft } from "./entry";
+import type { SetlistDraft, SetPlan } from "./setlist";
 
 const SUFFIX = " (copy)";
 

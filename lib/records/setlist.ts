@@ -3,8 +3,6 @@ import * as z from "zod";
 import { LIMITS } from "@/constants/limits";
 import * as field from "./fields";
 
-export const UNLABELLED_BREAK = "Break";
-
 export const entryKind = z.enum(["song", "break"]);
 
 export const setlistSchema = z.strictObject({
@@ -66,9 +64,3 @@ export type SetSummary = Pick<
   Setlist,
   "id" | "name" | "eventAt" | "venueName" | "targetSec"
 > & { entryCount: number; plannedSec: number };
-
-/** Drops whatever was joined to an entry. */
-export function toEntryDraft(entry: EntryDraft): EntryDraft {
-  const { id, kind, songId, breakLabel, plannedSec } = entry;
-  return { id, kind, songId, breakLabel, plannedSec };
-}
