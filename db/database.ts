@@ -18,7 +18,10 @@ type Options = {
   wakeAfter: WakeAfter;
 };
 
-/** A quiet write changes nothing that a list shows, and tells no listener. */
+/**
+ * A quiet write changes nothing that a list, an export or a backup holds, and
+ * tells no listener.
+ */
 type WriteOptions = { isQuiet?: boolean };
 
 export type Database = ReturnType<typeof createDatabase>;
@@ -139,6 +142,9 @@ export function createDatabase({ connect, prepare, wakeAfter }: Options) {
     /** Runs a job on the database's files, which nothing holds meanwhile. */
     whileClosed: (job: () => Promise<void>) =>
       enqueue(() => disconnect().then(job)),
+
+    /** Resolves once the jobs now in the queue are over. Never await it in one. */
+    whenFree: () => queue,
 
     /** Fails the call that is waiting for an answer, so that the queue moves. */
     interrupt: calls.interrupt,

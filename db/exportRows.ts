@@ -1,64 +1,79 @@
-import { groupBy } from "@/lib/collections";
-import type { Pace } from "@/lib/pace";
-import type { EffectiveEntry } from "@/lib/records/history";
+import type { ExportedPerformance } from "@/lib/export/kinds";
+import { between, counting, groupInTurns, type Pace } from "@/lib/pace";
+import { performanceIdOf, type EffectiveEntry } from "@/lib/records/history";
 import type { PerfEvent } from "@/lib/records/performance";
 import type { PlannedEntry } from "@/lib/records/setlist";
 import { reviewEntries } from "@/lib/review";
 import { replay } from "@/lib/timer/fold";
 import type { Sql } from "./database";
 import { listPerformances } from "./history";
-import { countingRows, readInPages } from "./pages";
+import { countingRows, paged, readInPages } from "./pages";
 import { getAllSetlists } from "./setlists";
+import { getAllSongs } from "./songs";
 
 const NO_LIMIT = -1;
 
-function withEntries<Parent extends { id: string }, Entry>(
-  parents: Parent[],
-  entries: Entry[],
-  parentOf: (entry: Entry) => string,
-) {
-  const entriesOf = groupBy(entries, parentOf);
-  return parents.map((parent) => ({
-    ...parent,
-    entries: entriesOf.get(parent.id) ?? [],
-  }));
+export async function getSongsToExport(sql: Sql, pace: Pace) {
+  return getAllSongs(paged(sql, await countingRows(sql, ["songs"], pace)));
 }
 
-export async function getAllSets(sql: Sql, pace: Pace) {
-  const tick = await countingRows(sql, ["entries"], pace);
-  return withEntries(
-    await getAllSetlists(sql),
-    await readInPages<PlannedEntry>(
-      sql,
-      "plannedEntries",
-      ["setId", "position"],
-      tick,
-    ),
+export async function getSetsToExport(sql: Sql, pace: Pace) {
+  const tables = ["setlists", "entries"];
+  const tick = await countingRows(sql, tables, between(0, 0.95, pace));
+  const sets = await getAllSetlists(paged(sql, tick));
+  const entries = await readInPages<PlannedEntry>(
+    sql,
+    "plannedEntries",
+    ["setId", "position"],
+    tick,
+  );
+  const entriesOf = await groupInTurns(
+    entries,
+    counting(between(0.95, 1, pace), entries.length),
     (entry) => entry.setId,
   );
+  return sets.map((set) => ({ ...set, entries: entriesOf.get(set.id) ?? [] }));
 }
 
-export async function getAllPerformances(sql: Sql, pace: Pace) {
-  const tick = await countingRows(sql, ["perfEntries", "events"], pace);
-  const performances = withEntries(
-    await listPerformances(sql, NO_LIMIT),
-    await readInPages<EffectiveEntry>(
+async function getHistoryRows(sql: Sql, pace: Pace) {
+  const tables = ["performances", "perfEntries", "events"];
+  const tick = await countingRows(sql, tables, pace);
+  return {
+    summaries: await listPerformances(paged(sql, tick), NO_LIMIT),
+    entries: await readInPages<EffectiveEntry>(
       sql,
       "effectiveEntries",
       ["performanceId", "position"],
       tick,
     ),
-    (entry) => entry.performanceId,
+    events: await readInPages<PerfEvent>(
+      sql,
+      "events",
+      ["performanceId", "seq"],
+      tick,
+    ),
+  };
+}
+
+/** Ended ones only, so the taps of a running one make no difference. */
+export async function getPerformancesToExport(sql: Sql, pace: Pace) {
+  const rows = await getHistoryRows(sql, between(0, 0.9, pace));
+  // Each row counts once when it is grouped, and once when it is reviewed.
+  const tick = counting(
+    between(0.9, 1, pace),
+    2 * (rows.entries.length + rows.events.length),
   );
-  const eventsOf = groupBy(
-    await readInPages<PerfEvent>(sql, "events", ["performanceId", "seq"], tick),
-    (event) => event.performanceId,
-  );
-  return performances.map(({ entries, ...performance }) => {
-    const events = eventsOf.get(performance.id) ?? [];
-    return {
-      ...performance,
+  const entriesOf = await groupInTurns(rows.entries, tick, performanceIdOf);
+  const eventsOf = await groupInTurns(rows.events, tick, performanceIdOf);
+  const performances: ExportedPerformance[] = [];
+  for (const summary of rows.summaries) {
+    const entries = entriesOf.get(summary.id) ?? [];
+    const events = eventsOf.get(summary.id) ?? [];
+    performances.push({
+      ...summary,
       entries: reviewEntries(entries, events, replay(entries, events)),
-    };
-  });
+    });
+    await tick(entries.length + events.length);
+  }
+  return performances;
 }

@@ -1,28 +1,48 @@
 import { recordCount, type RecordCounts } from "@/lib/backup/counts";
-import { batches, groupBy } from "@/lib/collections";
+import { batches, groupBy, sumBy } from "@/lib/collections";
 import { Refusal } from "@/lib/errors";
-import { counting, unpaced } from "@/lib/pace";
-import type { Payload } from "@/lib/records/payload";
+import { counting, unpaced, type Pace } from "@/lib/pace";
+import { performanceIdOf } from "@/lib/records/history";
+import { RECORD_KINDS, type Payload } from "@/lib/records/payload";
 import type { Sql } from "./database";
-import { countingRows, readInPages } from "./pages";
-import { insertRows } from "./rows";
+import { countingRows, paged, readInPages } from "./pages";
+import { deleteRowsOf, insertRows } from "./rows";
 import { getAllSetlists, putSetlists } from "./setlists";
 import { getAllSongs, putSongs } from "./songs";
 import { findRunningId, insertPerformances } from "./trail";
 
-/** Every record. A running performance is no part of a backup, so it refuses. */
-export async function getPayload(sql: Sql, pace = unpaced): Promise<Payload> {
+export async function refuseIfPerforming(sql: Sql) {
   if (await findRunningId(sql)) {
     throw new Refusal("Finish or abort the running performance first.");
   }
-  const tick = await countingRows(
-    sql,
-    ["entries", "performances", "perfEntries", "events", "corrections"],
-    pace,
-  );
+}
+
+/** Every record. A running performance is no part of a backup, so it refuses. */
+export async function getPayload(sql: Sql, pace = unpaced): Promise<Payload> {
+  await refuseIfPerforming(sql);
+  return getAllRecords(sql, pace);
+}
+
+/** Every record but those of a running performance. */
+export async function getSettledPayload(sql: Sql, pace: Pace) {
+  const runningId = await findRunningId(sql);
+  const all = await getAllRecords(sql, pace);
+  if (!runningId) return all;
+  const isSettled = (part: { performanceId: string }) =>
+    part.performanceId !== runningId;
   return {
-    songs: await getAllSongs(sql),
-    setlists: await getAllSetlists(sql),
+    ...all,
+    performances: all.performances.filter(({ id }) => id !== runningId),
+    perfEntries: all.perfEntries.filter(isSettled),
+    events: all.events.filter(isSettled),
+  };
+}
+
+async function getAllRecords(sql: Sql, pace: Pace): Promise<Payload> {
+  const tick = await countingRows(sql, RECORD_KINDS, pace);
+  return {
+    songs: await getAllSongs(paged(sql, tick)),
+    setlists: await getAllSetlists(paged(sql, tick)),
     entries: await readInPages(sql, "entries", ["setId", "position"], tick),
     performances: await readInPages(sql, "performances", ["id"], tick),
     perfEntries: await readInPages(
@@ -46,8 +66,6 @@ function childrenBy<Child>(
     parents.flatMap(({ id }) => groups.get(id) ?? []);
 }
 
-const performanceOf = (row: { performanceId: string }) => row.performanceId;
-
 /** Overwrites songs and sets of the same id. History must be new here. */
 export async function putPayload(sql: Sql, payload: Payload, pace = unpaced) {
   const tick = counting(pace, recordCount(payload));
@@ -63,8 +81,8 @@ export async function putPayload(sql: Sql, payload: Payload, pace = unpaced) {
     await tick(setlists.length + entries.length);
   }
 
-  const perfEntriesOf = childrenBy(payload.perfEntries, performanceOf);
-  const eventsOf = childrenBy(payload.events, performanceOf);
+  const perfEntriesOf = childrenBy(payload.perfEntries, performanceIdOf);
+  const eventsOf = childrenBy(payload.events, performanceIdOf);
   for (const performances of batches(payload.performances, 200)) {
     const [perfEntries, events] = [
       perfEntriesOf(performances),
@@ -82,11 +100,22 @@ export async function putPayload(sql: Sql, payload: Payload, pace = unpaced) {
   await insertRows(sql, "corrections", payload.corrections);
 }
 
-/** The settings stay. Everything else goes with its parent. */
-export function deleteAllRecords(sql: Sql) {
-  return sql.execAsync(
-    "DELETE FROM performances; DELETE FROM setlists; DELETE FROM songs",
+/**
+ * Each goes with its parts. In batches, as one statement would take so long
+ * that the storage seemed to have stopped answering.
+ */
+export async function deletePayload(sql: Sql, payload: Payload, pace: Pace) {
+  const parents = ["performances", "setlists", "songs"] as const;
+  const tick = counting(
+    pace,
+    sumBy(parents, (table) => payload[table].length),
   );
+  for (const table of parents) {
+    for (const batch of batches<{ id: string }>(payload[table], 100)) {
+      await deleteRowsOf(sql, table, "id", batch);
+      await tick(batch.length);
+    }
+  }
 }
 
 export function countRecords(sql: Sql) {

@@ -1,5 +1,12 @@
 import type { Database, Sql } from "@/db/database";
-import { deleteAllRecords, getPayload, putPayload } from "@/db/payload";
+import { readInTurns } from "@/db/pages";
+import {
+  deletePayload,
+  getPayload,
+  getSettledPayload,
+  putPayload,
+  refuseIfPerforming,
+} from "@/db/payload";
 import { isEmpty, planMerge } from "@/lib/backup/merge";
 import { previewRestore } from "@/lib/backup/preview";
 import { verifyBackup, type Backup } from "@/lib/backup/verify";
@@ -24,9 +31,11 @@ export async function shareBackup(
   nowMs: number,
   onProgress: OnProgress,
 ) {
-  const pace = beginStep("Making the backup", onProgress);
-  const payload = await database.read((sql) =>
-    getPayload(sql, between(0, 0.5, pace)),
+  const pace = beginStep("Making the backup", onProgress, database.whenFree);
+  await database.read(refuseIfPerforming);
+  // A performance that starts from here on is left out until it has ended.
+  const payload = await readInTurns(database, (sql) =>
+    getSettledPayload(sql, between(0, 0.5, pace)),
   );
   const pieces = backupPieces(
     payload,
@@ -46,12 +55,23 @@ export async function inspectBackup(
   const backup = await verifyBackup(
     file,
     startSha256,
-    beginStep("Checking the backup", onProgress),
+    beginStep("Checking the backup", onProgress, database.whenFree),
   );
-  const pace = beginStep("Comparing it with your data", onProgress);
-  const local = await database.read((sql) => getPayload(sql, pace));
+  const pace = beginStep(
+    "Comparing it with your data",
+    onProgress,
+    database.whenFree,
+  );
+  const local = await readInTurns(database, (sql) =>
+    getPayload(sql, between(0, 0.85, pace)),
+  );
   const source: RestoreSource = { ...backup, safetyName };
-  return { source, preview: previewRestore(local, source.payload) };
+  const preview = await previewRestore(
+    local,
+    source.payload,
+    between(0.85, 1, pace),
+  );
+  return { source, preview };
 }
 
 /**
@@ -68,11 +88,12 @@ export async function restoreBackup(
   let written: string | undefined;
 
   async function restore(sql: Sql) {
-    const local = await getPayload(
-      sql,
-      beginStep("Reading your data", onProgress),
-    );
-    const changes = mode === "merge" ? planMerge(local, payload) : payload;
+    const reading = beginStep("Reading your data", onProgress);
+    const local = await getPayload(sql, between(0, 0.95, reading));
+    const changes =
+      mode === "merge"
+        ? await planMerge(local, payload, between(0.95, 1, reading))
+        : payload;
     if (mode === "merge" && isEmpty(changes)) return false;
     // A copy of nothing must not push out a safety backup that holds something.
     if (mode === "merge" || !isEmpty(local)) {
@@ -80,8 +101,9 @@ export async function restoreBackup(
       written = await writeSafetyBackup(local, nowMs, pace);
     }
     const pace = beginStep("Restoring", onProgress);
-    if (mode === "replace") await deleteAllRecords(sql);
-    await putPayload(sql, changes, pace);
+    const deleting = mode === "replace" && !isEmpty(local) ? 0.35 : 0;
+    if (deleting) await deletePayload(sql, local, between(0, deleting, pace));
+    await putPayload(sql, changes, between(deleting, 1, pace));
     return true;
   }
 

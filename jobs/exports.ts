@@ -1,24 +1,45 @@
 import type { Database, Sql } from "@/db/database";
-import { getAllPerformances, getAllSets } from "@/db/exportRows";
-import { getAllSongs } from "@/db/songs";
+import {
+  getPerformancesToExport,
+  getSetsToExport,
+  getSongsToExport,
+} from "@/db/exportRows";
+import { readInTurns } from "@/db/pages";
 import { csvWriter } from "@/lib/export/csv";
-import type { ExportFormat, ExportKind } from "@/lib/export/kinds";
+import type { ExportFormat, ExportKind, Write } from "@/lib/export/kinds";
 import { textWriter } from "@/lib/export/text";
-import { datedFile, piecesOf } from "@/lib/files";
-import { unpaced } from "@/lib/pace";
+import { datedFile, encodeInPieces } from "@/lib/files";
+import { between, counting, type Pace } from "@/lib/pace";
 import { shareFile } from "@/platform/files";
 import { beginStep, type OnProgress } from "./progress";
 
-export async function exportText(
-  sql: Sql,
+const READING_SHARE = 0.75;
+
+/** The file's text, in parts. */
+export function exportParts(
+  database: Database,
   kind: ExportKind,
   format: ExportFormat,
-  pace = unpaced,
+  pace: Pace,
 ) {
+  async function* partsOf<Item>(
+    read: (sql: Sql, pace: Pace) => Promise<Item[]>,
+    write: Write<Item>,
+  ) {
+    const items = await readInTurns(database, (sql) =>
+      read(sql, between(0, READING_SHARE, pace)),
+    );
+    const tick = counting(between(READING_SHARE, 1, pace), items.length + 1);
+    for (const part of write(items)) {
+      yield part;
+      await tick(1);
+    }
+  }
+
   const writer = format === "csv" ? csvWriter : textWriter;
-  if (kind === "songs") return writer.songs(await getAllSongs(sql));
-  if (kind === "sets") return writer.sets(await getAllSets(sql, pace));
-  return writer.history(await getAllPerformances(sql, pace));
+  if (kind === "songs") return partsOf(getSongsToExport, writer.songs);
+  if (kind === "sets") return partsOf(getSetsToExport, writer.sets);
+  return partsOf(getPerformancesToExport, writer.history);
 }
 
 export async function shareExport(
@@ -28,10 +49,7 @@ export async function shareExport(
   nowMs: number,
   onProgress: OnProgress,
 ) {
-  const pace = beginStep("Making the file", onProgress);
-  const text = await database.read((sql) =>
-    exportText(sql, kind, format, pace),
-  );
-  const pieces = piecesOf(new TextEncoder().encode(text));
+  const pace = beginStep("Making the file", onProgress, database.whenFree);
+  const pieces = encodeInPieces(exportParts(database, kind, format, pace));
   await shareFile(datedFile(kind, format, pieces, nowMs));
 }

@@ -24,6 +24,19 @@ export function* piecesOf(bytes: Uint8Array, size = PIECE_BYTES) {
   }
 }
 
+/** Text as UTF-8. Short parts are gathered, since each piece costs a write. */
+export async function* encodeInPieces(parts: Pieces<string>) {
+  const encoder = new TextEncoder();
+  let text = "";
+  for await (const part of parts) {
+    text += part;
+    if (text.length < PIECE_BYTES / 4) continue;
+    yield* piecesOf(encoder.encode(text));
+    text = "";
+  }
+  yield* piecesOf(encoder.encode(text));
+}
+
 export async function* withoutFirstBytes(pieces: Pieces, count: number) {
   for await (const piece of pieces) {
     yield piece.subarray(count);

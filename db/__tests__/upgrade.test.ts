@@ -77,7 +77,7 @@ test("a 1.0.0 backup of the same data previews as all matching", async () => {
   const { payload } = JSON.parse(
     readFileSync("test/released/1.0.0.json", "utf8"),
   );
-  const preview = previewRestore(
+  const preview = await previewRestore(
     await database.read(getPayload),
     await checkRecords(payload, unpaced),
   );

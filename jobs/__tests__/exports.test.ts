@@ -4,15 +4,24 @@ import { addCorrection } from "@/db/history";
 import { putPayload } from "@/db/payload";
 import { saveSetlist } from "@/db/setlists";
 import { saveSong } from "@/db/songs";
-import { exportText, shareExport } from "@/jobs/exports";
+import { exportParts, shareExport } from "@/jobs/exports";
+import { unpaced } from "@/lib/pace";
 import { files } from "@/test/fakeFileSystem";
 import { Generator } from "@/test/generate";
 import { Phone } from "@/test/phone";
 import { NOW, setDraft, songDraft } from "@/test/records";
 import { openTestDatabase } from "@/test/sqlite";
 
-const readCsv = async (sql, kind) =>
-  parse(await exportText(sql, kind, "csv"), {
+async function exportText(database, kind, format) {
+  let text = "";
+  for await (const part of exportParts(database, kind, format, unpaced)) {
+    text += part;
+  }
+  return text;
+}
+
+const readCsv = async (database, kind) =>
+  parse(await exportText(database, kind, "csv"), {
     bom: true,
     columns: true,
     record_delimiter: "\r\n",
@@ -28,13 +37,13 @@ test.each([
   ["@home", "'"],
   ["\tx", "'"],
 ])("%j reads back from CSV", async (text, guard) => {
-  const { connection: sql } = await openTestDatabase();
+  const { database, connection: sql } = await openTestDatabase();
   await saveSong(
     sql,
     songDraft("a", { title: text, notes: text, bpm: 98 }),
     NOW,
   );
-  expect(await readCsv(sql, "songs")).toMatchObject([
+  expect(await readCsv(database, "songs")).toMatchObject([
     {
       title: guard + text,
       notes: guard + text,
@@ -46,17 +55,18 @@ test.each([
 });
 
 test("an empty export is a byte order mark and a header", async () => {
-  const { connection: sql } = await openTestDatabase();
-  expect(await exportText(sql, "songs", "csv")).toBe(
+  const { database } = await openTestDatabase();
+  expect(await exportText(database, "songs", "csv")).toBe(
     "\uFEFFtitle,artist,key,bpm,target_sec,target,tags,cue,notes\r\n",
   );
 });
 
 describe("after a gig", () => {
-  let sql;
+  let database;
   beforeAll(async () => {
     const phone = await Phone.performing([240, 3600, 60], { targetSec: 3600 });
-    sql = phone.connection;
+    const sql = phone.connection;
+    database = phone.database;
     const perfEntryId = phone.live.entries[0].id;
     for (const [sec, type] of [
       [250, "complete_entry"],
@@ -80,7 +90,7 @@ describe("after a gig", () => {
   });
 
   test("sets have a row for each entry, and one if empty", async () => {
-    expect(await readCsv(sql, "sets")).toMatchObject([
+    expect(await readCsv(database, "sets")).toMatchObject([
       { set_name: "Empty", position: "", title: "", planned: "" },
       {
         set_name: "Friday",
@@ -94,7 +104,7 @@ describe("after a gig", () => {
   });
 
   test("history has recorded and effective times", async () => {
-    expect(await readCsv(sql, "history")).toMatchObject([
+    expect(await readCsv(database, "history")).toMatchObject([
       {
         set_name: "Friday",
         started_at: "2027-01-09T21:00:00.000Z",
@@ -130,7 +140,7 @@ describe("after a gig", () => {
       "3. Song 3 · not reached · planned 1:00\nTotal planned 1:04:00 · actual 4:08 (-59:52)\n",
     ],
   ])("the text of %s", async (kind, part) => {
-    expect(await exportText(sql, kind, "txt")).toContain(part);
+    expect(await exportText(database, kind, "txt")).toContain(part);
   });
 });
 

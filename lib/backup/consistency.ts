@@ -1,12 +1,21 @@
 // What no one record's schema can see. Each check throws a `Flaw`.
 import { LIMITS } from "@/constants/limits";
-import { groupBy, indexById, sumBy } from "@/lib/collections";
+import { indexById, sumBy } from "@/lib/collections";
+import {
+  between,
+  counting,
+  eachInTurns,
+  groupInTurns,
+  type Pace,
+} from "@/lib/pace";
+import { performanceIdOf } from "@/lib/records/history";
 import { RECORD_KINDS, type Payload } from "@/lib/records/payload";
 import type { Trail } from "@/lib/records/performance";
 import { playedOrderOf } from "@/lib/review";
 import { shorten } from "@/lib/text";
 import { replay, startingCount } from "@/lib/timer/fold";
 import { resultsOf } from "@/lib/timer/state";
+import { recordCount } from "./counts";
 import { Flaw } from "./flaw";
 
 function quoted(name = "") {
@@ -14,22 +23,26 @@ function quoted(name = "") {
   return `“${short}${short === name ? "" : "…"}”`;
 }
 
-function checkIdsAreUnique(payload: Payload) {
+async function checkIdsAreUnique(payload: Payload, pace: Pace) {
+  const tick = counting(pace, recordCount(payload));
   for (const kind of RECORD_KINDS) {
-    const ids = payload[kind].map(({ id }) => id);
-    if (new Set(ids).size < ids.length)
-      throw new Flaw("A record is listed twice");
+    const records: { id: string }[] = payload[kind];
+    const ids = new Set<string>();
+    await eachInTurns(records, tick, ({ id }) => ids.add(id));
+    if (ids.size < records.length) throw new Flaw("A record is listed twice");
   }
 }
 
-function checkSets({ songs, setlists, entries }: Payload) {
+async function checkSets({ songs, setlists, entries }: Payload, pace: Pace) {
+  const tick = counting(pace, 2 * entries.length);
   const [songsById, setsById] = [indexById(songs), indexById(setlists)];
-  const isWhole = entries.every(
-    ({ setId, songId }) =>
-      setsById.has(setId) && (songId === null || songsById.has(songId)),
-  );
-  if (!isWhole) throw new Flaw("A set or one of its songs is missing");
-  for (const [setId, list] of groupBy(entries, (entry) => entry.setId)) {
+  await eachInTurns(entries, tick, ({ setId, songId }) => {
+    if (!setsById.has(setId) || (songId !== null && !songsById.has(songId))) {
+      throw new Flaw("A set or one of its songs is missing");
+    }
+  });
+  const entriesOf = await groupInTurns(entries, tick, (entry) => entry.setId);
+  for (const [setId, list] of entriesOf) {
     const name = `The set ${quoted(setsById.get(setId)?.name)}`;
     if (list.length > LIMITS.entriesPerSet) {
       throw new Flaw(`${name} has over ${LIMITS.entriesPerSet} entries`);
@@ -77,39 +90,43 @@ function checkTrail(trail: Trail) {
     throw new Flaw(`${name} does not match its event trail`);
 }
 
-function checkHistory({
-  performances,
-  perfEntries,
-  events,
-  corrections,
-}: Payload) {
+async function checkHistory(
+  { performances, perfEntries, events, corrections }: Payload,
+  pace: Pace,
+) {
+  // Each part counts once when it is grouped, and once when it is replayed.
+  const tick = counting(
+    pace,
+    2 * (perfEntries.length + events.length) + corrections.length,
+  );
+  const entriesOf = await groupInTurns(perfEntries, tick, performanceIdOf);
+  const eventsOf = await groupInTurns(events, tick, performanceIdOf);
   const performancesById = indexById(performances);
-  const entriesById = indexById(perfEntries);
-  const hasParent = (record: { performanceId: string }) =>
-    performancesById.has(record.performanceId);
-  const isWhole =
-    perfEntries.every(hasParent) &&
-    events.every(hasParent) &&
-    corrections.every(({ perfEntryId, performanceId }) => {
-      const entry = entriesById.get(perfEntryId);
-      return entry?.performanceId === performanceId && entry.actualSec !== null;
-    });
-  if (!isWhole) throw new Flaw("Part of a performance is missing");
+  const missing = () => new Flaw("Part of a performance is missing");
+  for (const id of [...entriesOf.keys(), ...eventsOf.keys()]) {
+    if (!performancesById.has(id)) throw missing();
+  }
+  await eachInTurns(corrections, tick, ({ perfEntryId, performanceId }) => {
+    const entry = entriesOf
+      .get(performanceId)
+      ?.find(({ id }) => id === perfEntryId);
+    if (!entry || entry.actualSec === null) throw missing();
+  });
 
-  const entriesOf = groupBy(perfEntries, (entry) => entry.performanceId);
-  const eventsOf = groupBy(events, (event) => event.performanceId);
   for (const performance of performances) {
     const { id } = performance;
-    checkTrail({
+    const trail = {
       performance,
       entries: entriesOf.get(id)?.sort((a, b) => a.position - b.position) ?? [],
       events: eventsOf.get(id)?.sort((a, b) => a.seq - b.seq) ?? [],
-    });
+    };
+    checkTrail(trail);
+    await tick(trail.entries.length + trail.events.length);
   }
 }
 
-export function checkConsistency(payload: Payload) {
-  checkIdsAreUnique(payload);
-  checkSets(payload);
-  checkHistory(payload);
+export async function checkConsistency(payload: Payload, pace: Pace) {
+  await checkIdsAreUnique(payload, between(0, 0.3, pace));
+  await checkSets(payload, between(0.3, 0.35, pace));
+  await checkHistory(payload, between(0.35, 1, pace));
 }

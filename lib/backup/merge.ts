@@ -1,4 +1,5 @@
 import { indexById } from "@/lib/collections";
+import { counting, filterInTurns, unpaced } from "@/lib/pace";
 import type { Payload } from "@/lib/records/payload";
 import { recordCount } from "./counts";
 
@@ -22,7 +23,16 @@ function winners<T extends Identified & { updatedAt: string }>(
 }
 
 /** The records that a merge writes. It never removes or rewrites history. */
-export function planMerge(local: Payload, incoming: Payload): Payload {
+export async function planMerge(
+  local: Payload,
+  incoming: Payload,
+  pace = unpaced,
+): Promise<Payload> {
+  const { entries, perfEntries, events } = incoming;
+  const tick = counting(
+    pace,
+    entries.length + perfEntries.length + events.length,
+  );
   const setlists = winners(local.setlists, incoming.setlists);
   const setsById = indexById(setlists);
   const performances = unknownIn(local.performances, incoming.performances);
@@ -33,10 +43,12 @@ export function planMerge(local: Payload, incoming: Payload): Payload {
   return {
     songs: winners(local.songs, incoming.songs),
     setlists,
-    entries: incoming.entries.filter((entry) => setsById.has(entry.setId)),
+    entries: await filterInTurns(entries, tick, (entry) =>
+      setsById.has(entry.setId),
+    ),
     performances,
-    perfEntries: incoming.perfEntries.filter(isNew),
-    events: incoming.events.filter(isNew),
+    perfEntries: await filterInTurns(perfEntries, tick, isNew),
+    events: await filterInTurns(events, tick, isNew),
     corrections: unknownIn(local.corrections, incoming.corrections),
   };
 }

@@ -1,5 +1,8 @@
 import { indexById } from "@/lib/collections";
+import { between, counting, eachInTurns, unpaced, type Tick } from "@/lib/pace";
+import { performanceIdOf } from "@/lib/records/history";
 import type { Payload } from "@/lib/records/payload";
+import { recordCount } from "./counts";
 import { isEmpty, planMerge, unknownIn, type Identified } from "./merge";
 
 /** A record that both sides hold, in different forms. Replace takes the backup's. */
@@ -11,7 +14,7 @@ export type Conflict = {
   mergeKeeps: "device" | "backup";
 };
 
-export type RestorePreview = ReturnType<typeof previewRestore>;
+export type RestorePreview = Awaited<ReturnType<typeof previewRestore>>;
 
 /** Records of one kind share their keys, and hold only plain values and tags. */
 function isSame<T extends object>(a: T, b: T): boolean {
@@ -22,18 +25,22 @@ function isSame<T extends object>(a: T, b: T): boolean {
 }
 
 /** The parents of records that one side lacks, or has in another form. */
-function parentsOfChanged<T extends Identified>(
+async function parentsOfChanged<T extends Identified>(
   local: T[],
   incoming: T[],
   parentOf: (record: T) => string,
-): string[] {
-  const localById = indexById(local);
-  const changed = incoming.filter((record) => {
-    const here = localById.get(record.id);
-    localById.delete(record.id);
-    return !here || !isSame(here, record);
+  tick: Tick,
+) {
+  const unmatched = new Map<string, T>();
+  const parents = new Set<string>();
+  await eachInTurns(local, tick, (here) => unmatched.set(here.id, here));
+  await eachInTurns(incoming, tick, (record) => {
+    const here = unmatched.get(record.id);
+    unmatched.delete(record.id);
+    if (!here || !isSame(here, record)) parents.add(parentOf(record));
   });
-  return [...changed, ...localById.values()].map(parentOf);
+  for (const here of unmatched.values()) parents.add(parentOf(here));
+  return [...parents];
 }
 
 function compare<T extends Identified>(
@@ -90,19 +97,41 @@ function findUnplacedSongs(local: Payload, incoming: Payload, merged: Payload) {
   return [...places.values()];
 }
 
-export function previewRestore(local: Payload, incoming: Payload) {
-  const merged = planMerge(local, incoming);
-  const parent = (record: { performanceId: string }) => record.performanceId;
+export async function previewRestore(
+  local: Payload,
+  incoming: Payload,
+  pace = unpaced,
+) {
+  const merged = await planMerge(local, incoming, between(0, 0.1, pace));
+  const tick = counting(
+    between(0.1, 1, pace),
+    recordCount(local) + recordCount(incoming),
+  );
   const songs = compare(local.songs, incoming.songs);
   const sets = compare(
     local.setlists,
     incoming.setlists,
-    parentsOfChanged(local.entries, incoming.entries, (entry) => entry.setId),
+    await parentsOfChanged(
+      local.entries,
+      incoming.entries,
+      (entry) => entry.setId,
+      tick,
+    ),
   );
   const performances = compare(local.performances, incoming.performances, [
-    ...parentsOfChanged(local.perfEntries, incoming.perfEntries, parent),
-    ...parentsOfChanged(local.events, incoming.events, parent),
-    ...merged.corrections.map(parent),
+    ...(await parentsOfChanged(
+      local.perfEntries,
+      incoming.perfEntries,
+      performanceIdOf,
+      tick,
+    )),
+    ...(await parentsOfChanged(
+      local.events,
+      incoming.events,
+      performanceIdOf,
+      tick,
+    )),
+    ...merged.corrections.map(performanceIdOf),
   ]);
   const edits = [
     ...toConflicts("song", songs.conflicting, merged.songs, (s) => s.title),

@@ -1,7 +1,7 @@
 import type * as z from "zod";
 
 import { batches } from "@/lib/collections";
-import { counting, type Pace } from "@/lib/pace";
+import { between, counting, type Pace } from "@/lib/pace";
 import {
   RECORD_KINDS,
   RECORD_SCHEMAS,
@@ -41,7 +41,7 @@ export async function checkRecords(
   lists: Record<RecordKind, unknown[]>,
   pace: Pace,
 ): Promise<Payload> {
-  const tick = counting(pace, recordCount(lists));
+  const tick = counting(between(0, 0.7, pace), recordCount(lists));
   for (const kind of RECORD_KINDS) {
     const records = lists[kind];
     let index = 0;
@@ -50,6 +50,6 @@ export async function checkRecords(
       await tick(batch.length);
     }
   }
-  checkConsistency(lists as Payload);
+  await checkConsistency(lists as Payload, between(0.7, 1, pace));
   return lists as Payload;
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from "@/constants/limits";
 import { messageOf, Refusal } from "@/lib/errors";
-import { piecesOf } from "@/lib/files";
+import { encodeInPieces } from "@/lib/files";
 import { between, unpaced } from "@/lib/pace";
 import { RECORD_KINDS, type Payload } from "@/lib/records/payload";
 import {
@@ -47,17 +47,15 @@ export async function* backupPieces(
     yield `,${members({ sha256: checksum, seal })}}`;
   }
 
-  const encoder = new TextEncoder();
   let size = 0;
-  for await (const part of parts()) {
-    const bytes = encoder.encode(part);
-    size += bytes.length;
+  for await (const piece of encodeInPieces(parts())) {
+    size += piece.length;
     if (size > LIMITS.backupBytes) {
       throw new Refusal(
         `A backup of your data would be over the limit of ${SIZE_LIMIT_WORDS}.`,
         "Export your history, then delete some old performances.",
       );
     }
-    yield* piecesOf(bytes);
+    yield piece;
   }
 }

@@ -9,9 +9,11 @@ export type ExportedPerformance = PerformanceSummary & {
 export type ExportKind = "songs" | "sets" | "history";
 export type ExportFormat = "csv" | "txt";
 
-/** One format's way of writing each kind. */
+/** A format's text for some records: a heading, then one part for each. */
+export type Write<Item> = (items: Item[]) => Iterable<string>;
+
 export type Writer = {
-  songs(songs: Song[]): string;
-  sets(sets: SetPlan[]): string;
-  history(performances: ExportedPerformance[]): string;
+  songs: Write<Song>;
+  sets: Write<SetPlan>;
+  history: Write<ExportedPerformance>;
 };

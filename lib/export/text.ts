@@ -14,14 +14,21 @@ import type { ExportedPerformance, Writer } from "./kinds";
 
 type Line = string | null | false;
 
-const lines = (parts: Line[], separator = "\n") =>
-  parts.filter(Boolean).join(separator);
+const lines = (parts: Line[]) => parts.filter(Boolean).join("\n");
 
 const numbered = (index: number, head: string, ...details: Line[]) =>
   lines([`${index + 1}. ${head}`, ...details]).replaceAll("\n", "\n    ");
 
-const page = (title: string, blocks: string[]) =>
-  `${lines([title, ...blocks], "\n\n")}\n`;
+function* page<Item>(
+  title: string,
+  items: Item[],
+  blockOf: (item: Item, index: number) => string,
+) {
+  yield `${title}\n`;
+  for (const [index, item] of items.entries()) {
+    yield `\n${blockOf(item, index)}\n`;
+  }
+}
 
 function songBlock(song: Song, index: number): string {
   return numbered(
@@ -100,12 +107,14 @@ export const textWriter: Writer = {
         countOf(songs.length, "song"),
         `total ${formatDuration(sumBy(songs, (song) => song.targetSec))}`,
       ),
-      songs.map(songBlock),
+      songs,
+      songBlock,
     ),
-  sets: (sets) => page(countOf(sets.length, "set"), sets.map(setBlock)),
+  sets: (sets) => page(countOf(sets.length, "set"), sets, setBlock),
   history: (performances) =>
     page(
       countOf(performances.length, "performance"),
-      performances.map(performanceBlock),
+      performances,
+      performanceBlock,
     ),
 };

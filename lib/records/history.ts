@@ -37,6 +37,9 @@ export type PerformanceDetail = PerformanceSummary & {
   pausedSec: number;
 };
 
+export const performanceIdOf = (part: { performanceId: string }) =>
+  part.performanceId;
+
 const OUTCOME_WORDS: Record<PerfEntry["outcome"], string> = {
   completed: "completed",
   skipped: "skipped",
