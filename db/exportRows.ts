@@ -1,12 +1,13 @@
+import { groupBy } from "@/lib/collections";
 import type { ExportedPerformance } from "@/lib/export/kinds";
 import { between, counting, groupInTurns, type Pace } from "@/lib/pace";
 import { performanceIdOf, type EffectiveEntry } from "@/lib/records/history";
 import type { PerfEvent } from "@/lib/records/performance";
 import type { PlannedEntry } from "@/lib/records/setlist";
-import { reviewEntries } from "@/lib/review";
+import { reviewEntries, stageTimesOf } from "@/lib/review";
 import { replay } from "@/lib/timer/fold";
 import type { Sql } from "./database";
-import { listPerformances } from "./history";
+import { getAllCorrections, listPerformances } from "./history";
 import { countingRows, paged, readInPages } from "./pages";
 import { getAllSetlists } from "./setlists";
 import { getAllSongs } from "./songs";
@@ -36,10 +37,11 @@ export async function getSetsToExport(sql: Sql, pace: Pace) {
 }
 
 async function getHistoryRows(sql: Sql, pace: Pace) {
-  const tables = ["performances", "perfEntries", "events"];
+  const tables = ["performances", "perfEntries", "events", "corrections"];
   const tick = await countingRows(sql, tables, pace);
   return {
     summaries: await listPerformances(paged(sql, tick), NO_LIMIT),
+    corrections: await getAllCorrections(paged(sql, tick)),
     entries: await readInPages<EffectiveEntry>(
       sql,
       "effectiveEntries",
@@ -65,13 +67,17 @@ export async function getPerformancesToExport(sql: Sql, pace: Pace) {
   );
   const entriesOf = await groupInTurns(rows.entries, tick, performanceIdOf);
   const eventsOf = await groupInTurns(rows.events, tick, performanceIdOf);
+  const correctionsOf = groupBy(rows.corrections, performanceIdOf);
   const performances: ExportedPerformance[] = [];
   for (const summary of rows.summaries) {
     const entries = entriesOf.get(summary.id) ?? [];
     const events = eventsOf.get(summary.id) ?? [];
+    const timer = replay(entries, events);
     performances.push({
       ...summary,
-      entries: reviewEntries(entries, events, replay(entries, events)),
+      entries: reviewEntries(entries, events, timer),
+      corrections: correctionsOf.get(summary.id) ?? [],
+      ...stageTimesOf(entries, timer),
     });
     await tick(entries.length + events.length);
   }

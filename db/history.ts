@@ -6,7 +6,7 @@ import type {
 } from "@/lib/records/history";
 import type { Correction } from "@/lib/records/performance";
 import { instantAfter } from "@/lib/records/revision";
-import { reviewEntries } from "@/lib/review";
+import { reviewEntries, stageTimesOf } from "@/lib/review";
 import type { Period, PeriodTotals } from "@/lib/stats";
 import type { Sql } from "./database";
 import { insertRows } from "./rows";
@@ -14,6 +14,8 @@ import { getReplayedTrail } from "./trail";
 
 const IN_PERIOD =
   "julianday(startedAt) >= julianday(?) AND julianday(startedAt) < julianday(?)";
+
+const OLDEST_FIRST = "ORDER BY julianday(at), id";
 
 /** Ended performances, newest first. */
 export function listPerformances(sql: Sql, limit: number, period?: Period) {
@@ -51,17 +53,23 @@ export async function getPerformanceDetail(
   );
   const { events, timer } = await getReplayedTrail(sql, id);
   const corrections = await sql.getAllAsync<Correction>(
-    "SELECT * FROM corrections WHERE performanceId = ? ORDER BY julianday(at), id",
+    `SELECT * FROM corrections WHERE performanceId = ? ${OLDEST_FIRST}`,
     [id],
   );
-  const pausedSec = Math.round(timer.pausedMs / 1000);
   return {
     ...summary,
     entries: reviewEntries(entries, events, timer),
     events,
     corrections,
-    pausedSec,
+    ...stageTimesOf(entries, timer),
   };
+}
+
+export function getAllCorrections(sql: Sql) {
+  return sql.getAllAsync<Correction>(
+    `SELECT * FROM corrections ${OLDEST_FIRST}`,
+    [],
+  );
 }
 
 export async function addCorrection(

@@ -92,7 +92,7 @@ export function readInPages<Row extends Record<string, SqlValue>>(
 
 /**
  * Answers any ordered query in pages. Each page skips the rows before it, so
- * this is for songs, sets and performances, and not for their many parts.
+ * this is not for the longest tables, of entries and events.
  */
 export const paged = (sql: Sql, tick: Tick): Sql => ({
   ...sql,

@@ -1,8 +1,13 @@
 // An ended performance as History and the exports tell it.
-import type { EffectiveEntry, ReviewedEntry } from "./records/history";
+import { sumBy } from "./collections";
+import type {
+  EffectiveEntry,
+  ReviewedEntry,
+  StageTimes,
+} from "./records/history";
 import type { PerfEntry, PerfEvent } from "./records/performance";
 import { startingCount } from "./timer/fold";
-import type { TimerState } from "./timer/state";
+import { onStageSecOf, type TimerState } from "./timer/state";
 import { listWaiting } from "./timer/waiting";
 
 /** Release 1.0.0 stored no order, as it played every entry in its place. */
@@ -29,6 +34,22 @@ export function reviewEntries(
     isAdded: entry.position >= firstAdded,
     isDropped: dropped.has(entry.position),
   }));
+}
+
+/** Time on stage includes pauses, and what corrections have changed. */
+export function stageTimesOf(
+  entries: EffectiveEntry[],
+  timer: TimerState,
+): StageTimes {
+  const correctedSec = sumBy(
+    entries,
+    ({ effectiveSec, actualSec }) => (effectiveSec ?? 0) - (actualSec ?? 0),
+  );
+  return {
+    // The entries' times are rounded and the stage's is cut, so they may exceed it.
+    onStageSec: Math.max(0, onStageSecOf(timer) + correctedSec),
+    pausedSec: Math.round(timer.pausedMs / 1000),
+  };
 }
 
 function inOrderPlayed<Entry extends PerfEntry>(entries: Entry[]) {

@@ -1,6 +1,6 @@
 import { parse } from "csv-parse/sync";
 
-import { addCorrection } from "@/db/history";
+import { addCorrection, getPerformanceDetail } from "@/db/history";
 import { putPayload } from "@/db/payload";
 import { saveSetlist } from "@/db/setlists";
 import { saveSong } from "@/db/songs";
@@ -69,7 +69,9 @@ describe("after a gig", () => {
     database = phone.database;
     const perfEntryId = phone.live.entries[0].id;
     for (const [sec, type] of [
-      [250, "complete_entry"],
+      [50, "pause"],
+      [20, "resume"],
+      [200, "complete_entry"],
       [3, "skip"],
       [1, "abort"],
     ]) {
@@ -103,6 +105,13 @@ describe("after a gig", () => {
     ]);
   });
 
+  test("the summary has the export's time on stage and paused", async () => {
+    const [{ performance_id: id }] = await readCsv(database, "history");
+    expect(
+      await database.read((sql) => getPerformanceDetail(sql, id)),
+    ).toMatchObject({ onStageSec: 268, pausedSec: 20 });
+  });
+
   test("history has recorded and effective times", async () => {
     expect(await readCsv(database, "history")).toMatchObject([
       {
@@ -133,11 +142,11 @@ describe("after a gig", () => {
     ],
     [
       "history",
-      "Sat 9 Jan 2027, 21:00 · aborted\n1. Song 1 · completed · planned 4:00 · actual 4:05, from 0:00\n    Corrected from 4:10: Late tap\n",
+      "Sat 9 Jan 2027, 21:00 · aborted\n1. Song 1 · completed · planned 4:00 · actual 4:05, from 0:00\n    Corrected from 4:10 to 0:01 on Sat 9 Jan 2027, 21:00: Typo\n    Corrected from 0:01 to 4:05 on Sat 9 Jan 2027, 21:00: Late tap\n",
     ],
     [
       "history",
-      "3. Song 3 · not reached · planned 1:00\nTotal planned 1:04:00 · actual 4:08 (-59:52)\n",
+      "3. Song 3 · not reached · planned 1:00\nOn stage 4:28 · paused 0:20\nTotal planned 1:04:00 · actual 4:08 (-59:52)\n",
     ],
   ])("the text of %s", async (kind, part) => {
     expect(await exportText(database, kind, "txt")).toContain(part);

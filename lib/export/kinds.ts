@@ -1,10 +1,8 @@
-import type { PerformanceSummary, ReviewedEntry } from "@/lib/records/history";
+import type { PerformanceDetail } from "@/lib/records/history";
 import type { SetPlan } from "@/lib/records/setlist";
 import type { Song } from "@/lib/records/song";
 
-export type ExportedPerformance = PerformanceSummary & {
-  entries: ReviewedEntry[];
-};
+export type ExportedPerformance = Omit<PerformanceDetail, "events">;
 
 export type ExportKind = "songs" | "sets" | "history";
 export type ExportFormat = "csv" | "txt";

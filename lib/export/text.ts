@@ -7,6 +7,7 @@ import {
   formatKeyAndTempo,
 } from "@/lib/format";
 import { outcomeInWords, type ReviewedEntry } from "@/lib/records/history";
+import type { Correction } from "@/lib/records/performance";
 import type { SetPlan } from "@/lib/records/setlist";
 import type { Song } from "@/lib/records/song";
 import { countOf, dotted } from "@/lib/text";
@@ -73,8 +74,11 @@ function setBlock(set: SetPlan): string {
   ]);
 }
 
+const correctionLine = ({ oldSec, newSec, at, reason }: Correction) =>
+  `Corrected from ${formatDuration(oldSec)} to ${formatDuration(newSec)} on ${formatDate(at)}: ${reason}`;
+
 function performanceBlock(performance: ExportedPerformance): string {
-  const { plannedSec, actualSec } = performance;
+  const { plannedSec, actualSec, onStageSec, pausedSec } = performance;
   let runningSec = 0;
   const entryLine = (entry: ReviewedEntry) => {
     const from = formatDuration(runningSec);
@@ -88,14 +92,16 @@ function performanceBlock(performance: ExportedPerformance): string {
         entry.effectiveSec !== null &&
           `actual ${formatDuration(entry.effectiveSec)}, from ${from}`,
       ),
-      entry.correctionReason &&
-        `Corrected from ${formatDuration(entry.actualSec ?? 0)}: ${entry.correctionReason}`,
+      ...performance.corrections
+        .filter(({ perfEntryId }) => perfEntryId === entry.id)
+        .map(correctionLine),
     );
   };
   return lines([
     `== ${performance.setName} ==`,
     dotted(formatDate(performance.startedAt), performance.status),
     ...performance.entries.map(entryLine),
+    `On stage ${formatDuration(onStageSec)} · paused ${formatDuration(pausedSec)}`,
     `Total planned ${formatDuration(plannedSec)} · actual ${formatDuration(actualSec)} (${formatDifference(actualSec - plannedSec)})`,
   ]);
 }

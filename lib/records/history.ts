@@ -30,12 +30,14 @@ export type Totals = {
 export type PerformanceSummary = Totals &
   Pick<Performance, "id" | "setName" | "startedAt" | "status">;
 
-export type PerformanceDetail = PerformanceSummary & {
-  entries: ReviewedEntry[];
-  events: PerfEvent[];
-  corrections: Correction[];
-  pausedSec: number;
-};
+export type StageTimes = { onStageSec: number; pausedSec: number };
+
+export type PerformanceDetail = PerformanceSummary &
+  StageTimes & {
+    entries: ReviewedEntry[];
+    events: PerfEvent[];
+    corrections: Correction[];
+  };
 
 export const performanceIdOf = (part: { performanceId: string }) =>
   part.performanceId;
