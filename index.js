@@ -3,6 +3,7 @@ import "@expo/metro-runtime";
 // Modules run on first use. These must be listening before that.
 import "@/platform/announce";
 import "@/platform/backButton";
+import "@/platform/navigationBar";
 
 import { registerRootComponent } from "expo";
 

@@ -1,10 +1,11 @@
 const light = {
   background: "#FCF8FB",
   foreground: "#12020F",
-  card: "#FAF5F9",
+  card: "#FFFFFF",
   muted: "#EDE6EF",
   onMuted: "#68596E",
-  border: "#ECE9EC",
+  border: "#E6DFE5",
+  shadow: "#12020F1A",
   inputBorder: "#93808F",
   primary: "#FE7BE2",
   onPrimary: "#470038",
@@ -25,10 +26,11 @@ const dark: Colors = {
   ...light,
   background: "#040103",
   foreground: "#F8F6F8",
-  card: "#080207",
-  muted: "#171019",
+  card: "#130A11",
+  muted: "#231925",
   onMuted: "#A091A6",
-  border: "#272125",
+  border: "#30262D",
+  shadow: "#00000000",
   inputBorder: "#746370",
   link: "#FE7BE2",
   destructive: "#F64C3C",
@@ -43,6 +45,7 @@ const stage: Colors = {
   muted: "#262626",
   onMuted: "#B3B3B3",
   border: "#737373",
+  shadow: "#00000000",
   inputBorder: "#8C8C8C",
   primary: "#FFFFFF",
   onPrimary: "#000000",
@@ -62,10 +65,19 @@ export const OVERRUN_COLOR = "#FFB000";
 export const BREAK_COLOR = "#7FD4FF";
 export const PAUSED_COLOR = "#808080";
 
-export const FONTS = {
+export const FONT_NAMES = {
   regular: "DMSans-Regular",
   strong: "DMSans-SemiBold",
   mono: "IBMPlexMono-Medium",
+};
+
+/** A phone finds a sans-serif for other scripts by itself. A browser needs telling. */
+const FALLBACK = process.env.EXPO_OS === "web" ? ", system-ui, sans-serif" : "";
+
+export const FONTS = {
+  regular: FONT_NAMES.regular + FALLBACK,
+  strong: FONT_NAMES.strong + FALLBACK,
+  mono: FONT_NAMES.mono + FALLBACK,
 };
 
 export const RADII = { small: 6, medium: 8, large: 12, pill: 999 };

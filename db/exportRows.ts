@@ -1,9 +1,10 @@
 import { groupBy } from "@/lib/collections";
 import type { ExportedPerformance } from "@/lib/export/kinds";
 import { between, counting, groupInTurns, type Pace } from "@/lib/pace";
+import { toPlannedEntry } from "@/lib/records/entry";
 import { performanceIdOf, type EffectiveEntry } from "@/lib/records/history";
 import type { PerfEvent } from "@/lib/records/performance";
-import type { PlannedEntry } from "@/lib/records/setlist";
+import type { JoinedEntry } from "@/lib/records/setlist";
 import { reviewEntries, stageTimesOf } from "@/lib/review";
 import { replay } from "@/lib/timer/fold";
 import type { Sql } from "./database";
@@ -22,9 +23,9 @@ export async function getSetsToExport(sql: Sql, pace: Pace) {
   const tables = ["setlists", "entries"];
   const tick = await countingRows(sql, tables, between(0, 0.95, pace));
   const sets = await getAllSetlists(paged(sql, tick));
-  const entries = await readInPages<PlannedEntry>(
+  const entries = await readInPages<JoinedEntry>(
     sql,
-    "plannedEntries",
+    "joinedEntries",
     ["setId", "position"],
     tick,
   );
@@ -33,7 +34,10 @@ export async function getSetsToExport(sql: Sql, pace: Pace) {
     counting(between(0.95, 1, pace), entries.length),
     (entry) => entry.setId,
   );
-  return sets.map((set) => ({ ...set, entries: entriesOf.get(set.id) ?? [] }));
+  return sets.map((set) => ({
+    ...set,
+    entries: entriesOf.get(set.id)?.map(toPlannedEntry) ?? [],
+  }));
 }
 
 async function getHistoryRows(sql: Sql, pace: Pace) {
@@ -77,7 +81,7 @@ export async function getPerformancesToExport(sql: Sql, pace: Pace) {
       ...summary,
       entries: reviewEntries(entries, events, timer),
       corrections: correctionsOf.get(summary.id) ?? [],
-      ...stageTimesOf(entries, timer),
+      ...stageTimesOf(summary, entries, timer),
     });
     await tick(entries.length + events.length);
   }

@@ -61,7 +61,7 @@ export async function getPerformanceDetail(
     entries: reviewEntries(entries, events, timer),
     events,
     corrections,
-    ...stageTimesOf(entries, timer),
+    ...stageTimesOf(summary, entries, timer),
   };
 }
 

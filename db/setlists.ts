@@ -1,9 +1,13 @@
-import { isSameValue } from "@/lib/collections";
+import { isSameValue, sumBy } from "@/lib/collections";
 import { duplicateOf } from "@/lib/records/duplicate";
-import { toEntryDraft } from "@/lib/records/entry";
+import {
+  durationSecOf,
+  toEntryDraft,
+  toPlannedEntry,
+} from "@/lib/records/entry";
 import { stampsForSave } from "@/lib/records/revision";
 import type {
-  PlannedEntry,
+  JoinedEntry,
   SetEntry,
   Setlist,
   SetlistDraft,
@@ -35,22 +39,35 @@ export async function getSetPlan(
     [id],
   );
   if (!set) return null;
-  const entries = await sql.getAllAsync<PlannedEntry>(
-    "SELECT * FROM plannedEntries WHERE setId = ? ORDER BY position",
+  const entries = await sql.getAllAsync<JoinedEntry>(
+    "SELECT * FROM joinedEntries WHERE setId = ? ORDER BY position",
     [id],
   );
-  return { ...set, entries };
+  return { ...set, entries: entries.map(toPlannedEntry) };
 }
 
-export function listSets(sql: Sql, limit: number) {
-  return sql.getAllAsync<SetSummary>(
+export async function listSets(sql: Sql, limit: number): Promise<SetSummary[]> {
+  type Row = Omit<SetSummary, "entryCount" | "plannedTotalSec"> & {
+    lengths: string;
+  };
+  const rows = await sql.getAllAsync<Row>(
     `SELECT id, name, eventAt, venueName, targetSec,
-       (SELECT count(*) FROM entries WHERE setId = setlists.id) AS entryCount,
-       (SELECT coalesce(sum(durationSec), 0) FROM plannedEntries
-        WHERE setId = setlists.id) AS plannedSec
+       (SELECT json_group_array(json_object('plannedSec', plannedSec, 'songSec', songSec))
+        FROM joinedEntries WHERE setId = setlists.id) AS lengths
      FROM setlists ORDER BY sortKey LIMIT ?`,
     [limit],
   );
+  return rows.map(({ lengths, ...set }) => {
+    const entries = JSON.parse(lengths) as Pick<
+      JoinedEntry,
+      "plannedSec" | "songSec"
+    >[];
+    return {
+      ...set,
+      entryCount: entries.length,
+      plannedTotalSec: sumBy(entries, durationSecOf),
+    };
+  });
 }
 
 /** Adds or overwrites sets as they are, each with its whole entry list. */

@@ -1,4 +1,4 @@
-import type { Settings } from "@/lib/records/settings";
+import type { Settings, Theme } from "@/lib/records/settings";
 import type { Sql, SqlValue } from "./database";
 
 export async function getSettings(sql: Sql): Promise<Settings> {
@@ -8,6 +8,7 @@ export async function getSettings(sql: Sql): Promise<Settings> {
   );
   if (!row) throw new Error("The settings row is missing.");
   return {
+    theme: row.theme as Theme,
     keepAwake: row.keepAwake === 1,
     footPedal: row.footPedal === 1,
     diagnosticsOptIn: row.diagnosticsOptIn === 1,

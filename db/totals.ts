@@ -27,7 +27,9 @@ const keptOrSummed = ([column, value]: [string, string]) =>
 /** Temporary, like the views that they read. */
 export const TOTALS = `
 CREATE TEMP VIEW IF NOT EXISTS performanceSummaries AS
-SELECT id, setName, startedAt, status,
+SELECT id, setName, startedAt, status, targetSec, offStageAt,
+  (SELECT count(*) FROM corrections WHERE performanceId = performances.id)
+    AS correctionCount,
   ${Object.entries(TOTALS_OF).map(keptOrSummed).join()}
 FROM performances
 LEFT JOIN performanceTotals AS kept ON kept.performanceId = id

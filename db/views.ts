@@ -1,14 +1,9 @@
-import { UNLABELLED_BREAK } from "@/lib/records/entry";
-
 // Rules that several queries share. They are temporary, made at each launch,
 // so that they are no part of the stored schema.
 export const VIEWS = `
-CREATE TEMP VIEW IF NOT EXISTS plannedEntries AS
-SELECT entries.*,
-  coalesce(songs.title, nullif(breakLabel, ''), '${UNLABELLED_BREAK}') AS title,
-  songs.artist, songs.key, songs.bpm, songs.cue,
-  songs.targetSec AS songSec,
-  coalesce(plannedSec, songs.targetSec) AS durationSec
+CREATE TEMP VIEW IF NOT EXISTS joinedEntries AS
+SELECT entries.*, songs.title AS songTitle, songs.targetSec AS songSec,
+  songs.artist, songs.key, songs.bpm, songs.cue
 FROM entries LEFT JOIN songs ON songs.id = songId;
 
 CREATE TEMP VIEW IF NOT EXISTS effectiveEntries AS

@@ -21,9 +21,7 @@ async function createBackup(app) {
   return download(app, "Create backup");
 }
 
-test("acceptance check 11: a backup with one byte changed is refused", async ({
-  app,
-}) => {
+test("a backup with one byte changed is refused", async ({ app }) => {
   await app.seed([240]);
   await app.open();
   const text = await createBackup(app);
@@ -37,9 +35,7 @@ test("acceptance check 11: a backup with one byte changed is refused", async ({
   );
 });
 
-test("acceptance check 12: Merge takes the newer song and keeps the local gig", async ({
-  app,
-}) => {
+test("Merge takes the newer song and keeps the local gig", async ({ app }) => {
   await app.seed([240]);
   await app.open();
   const { payload } = JSON.parse(await createBackup(app));

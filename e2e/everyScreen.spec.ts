@@ -16,10 +16,14 @@ function smallControls() {
     .map((control) => control.ariaLabel ?? control.textContent);
 }
 
-for (const [colorScheme, viewport] of [
-  ["light", { width: 390, height: 844 }],
-  ["dark", { width: 320, height: 568 }],
-]) {
+const SIZES = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
+
+for (const [colorScheme, viewport] of ["light", "dark"].flatMap((scheme) =>
+  SIZES.map((size) => [scheme, size]),
+)) {
   test.describe(`in ${colorScheme}, ${viewport.width} wide`, () => {
     test.use({ colorScheme, viewport });
     test("every screen passes axe and has 48-point targets", async ({
@@ -29,15 +33,15 @@ for (const [colorScheme, viewport] of [
       test.slow();
       await tour(app, async (screen) => {
         const { violations } = await new AxeBuilder({ page }).analyze();
-        const faults = violations
-          .filter(({ impact }) => impact === "serious" || impact === "critical")
-          .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+        const faults = violations.map(
+          ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`,
+        );
         expect
           .soft([...faults, ...(await page.evaluate(smallControls))], screen)
           .toEqual([]);
         if (process.env.SCREENSHOTS) {
           await page.screenshot({
-            path: `build/screens/${colorScheme}-${screen}.png`,
+            path: `build/screens/${colorScheme}-${viewport.width}-${screen}.png`,
           });
         }
       });
@@ -89,4 +93,22 @@ test("the launch loads at most 3 MB of script, and no backup, CSV or network cod
   for (const trace of ["setlist-backup", "escapeFormulae", "AxiosError"]) {
     expect(loaded.includes(trace), trace).toBe(false);
   }
+});
+
+test("the prompt comes up without the router, Reanimated, gestures or zod", async ({
+  app,
+  page,
+}) => {
+  await app.perform([240]);
+  await page.route(/laterScreens|__common/, (route) => route.abort());
+  const scripts = [];
+  page.on("response", (response) => {
+    if (response.url().endsWith(".js")) scripts.push(response.body());
+  });
+  await app.open();
+  await app.press("Resume", "Complete entry");
+  await expect(app.button("Finish")).toBeVisible();
+  const loaded = Buffer.concat(await Promise.all(scripts));
+  expect(loaded.length).toBeGreaterThan(5e5);
+  expect(loaded.length).toBeLessThanOrEqual(1.25e6);
 });

@@ -10,7 +10,7 @@ async function playOneSong(app) {
   await expect(app.id("entry-actual")).toHaveText("4:10");
 }
 
-test("acceptance check 8: a correction from 4:10 to 4:00", async ({ app }) => {
+test("a correction from 4:10 to 4:00", async ({ app }) => {
   await playOneSong(app);
   await app.press("Add correction");
   await app.click(app.id("correction-entry"));
@@ -31,7 +31,7 @@ test("acceptance check 8: a correction from 4:10 to 4:00", async ({ app }) => {
   await expect(app.id("stats-mean")).toHaveText("0:00");
 });
 
-test("acceptance check 9: history keeps a set's old name", async ({ app }) => {
+test("history keeps a set's old name", async ({ app }) => {
   await playOneSong(app);
   await app.tab("Sets");
   await app.openSet();
@@ -42,10 +42,7 @@ test("acceptance check 9: history keeps a set's old name", async ({ app }) => {
   await expect(app.id("history-row")).toContainText("Friday");
 });
 
-test("acceptance check 10: gigs from 10 and 40 days ago", async ({
-  app,
-  page,
-}) => {
+test("gigs from 10 and 40 days ago", async ({ app, page }) => {
   const daysAgo = (days) =>
     page.clock.setSystemTime(Date.now() - days * 86_400_000);
   await app.seed([240]);

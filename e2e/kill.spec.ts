@@ -3,7 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { findRunningId, getTrail } from "@/db/trail";
 import { expect, test } from "./support/fixtures";
 
-test("acceptance check 6: killed mid-performance", async ({ killable }) => {
+test("killed mid-performance", async ({ killable }) => {
   let app = await killable.launch();
   await app.perform([240, 240, 240]);
   await app.press("Complete entry");

@@ -9,9 +9,7 @@ async function editFriday(app, songs) {
   await app.openSet();
 }
 
-test("acceptance check 3: 25:00 against a target of 20:00 is +5:00 in red", async ({
-  app,
-}) => {
+test("25:00 against a target of 20:00 is +5:00 in red", async ({ app }) => {
   await app.open();
   await app.addSong({ Title: "One", "Target duration": "10:00" });
   await app.addSong({ Title: "Two", "Target duration": "10:00" });
@@ -38,7 +36,7 @@ test("acceptance check 3: 25:00 against a target of 20:00 is +5:00 in red", asyn
   );
 });
 
-test("acceptance check 4: an empty set cannot start", async ({ app }) => {
+test("an empty set cannot start", async ({ app }) => {
   await editFriday(app, [240]);
   await expect(app.button("Start performance")).toBeEnabled();
   await app.press("Remove");

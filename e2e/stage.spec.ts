@@ -1,8 +1,6 @@
 import { expect, test } from "./support/fixtures";
 
-test("acceptance check 5: a pause of 30 s costs the entry nothing", async ({
-  app,
-}) => {
+test("a pause of 30 s costs the entry nothing", async ({ app }) => {
   await app.performOnStillClock([240, 240], { targetSec: 480 });
   await app.pass(60);
   await app.tap("Pause");
@@ -16,7 +14,7 @@ test("acceptance check 5: a pause of 30 s costs the entry nothing", async ({
   await expect(app.id("stage-ends")).toHaveText("21:08");
 });
 
-test("acceptance check 7: abort after the first of three", async ({ app }) => {
+test("abort after the first of three", async ({ app }) => {
   await app.perform([240, 240, 240]);
   await app.press("Complete entry", "Abort");
   await expect(app.text("Hold to abort")).toBeVisible();

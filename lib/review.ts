@@ -7,6 +7,7 @@ import type {
 } from "./records/history";
 import type { PerfEntry, PerfEvent } from "./records/performance";
 import { startingCount } from "./timer/fold";
+import { later, timesOver, type Slot } from "./timer/readout";
 import { onStageSecOf, type TimerState } from "./timer/state";
 import { listWaiting } from "./timer/waiting";
 
@@ -38,6 +39,7 @@ export function reviewEntries(
 
 /** Time on stage includes pauses, and what corrections have changed. */
 export function stageTimesOf(
+  slot: Slot,
   entries: EffectiveEntry[],
   timer: TimerState,
 ): StageTimes {
@@ -45,7 +47,19 @@ export function stageTimesOf(
     entries,
     ({ effectiveSec, actualSec }) => (effectiveSec ?? 0) - (actualSec ?? 0),
   );
+  const ended = timer.lastEnded;
+  const over =
+    ended &&
+    timesOver(
+      slot,
+      later(
+        { timeMs: ended.endedMs, wallMs: Date.parse(ended.endedAt) },
+        correctedSec * 1000,
+      ),
+    );
   return {
+    overTargetSec: over?.target ?? null,
+    overCurfewSec: over?.curfew ?? null,
     // The entries' times are rounded and the stage's is cut, so they may exceed it.
     onStageSec: Math.max(0, onStageSecOf(timer) + correctedSec),
     pausedSec: Math.round(timer.pausedMs / 1000),

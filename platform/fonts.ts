@@ -3,12 +3,12 @@ import { DMSans_400Regular } from "@expo-google-fonts/dm-sans/400Regular";
 import { DMSans_600SemiBold } from "@expo-google-fonts/dm-sans/600SemiBold";
 import { IBMPlexMono_500Medium } from "@expo-google-fonts/ibm-plex-mono/500Medium";
 
-import { FONTS } from "@/constants/theme";
+import { FONT_NAMES } from "@/constants/theme";
 
 export function loadFonts(): Promise<void> {
   return loadAsync({
-    [FONTS.regular]: DMSans_400Regular,
-    [FONTS.strong]: DMSans_600SemiBold,
-    [FONTS.mono]: IBMPlexMono_500Medium,
+    [FONT_NAMES.regular]: DMSans_400Regular,
+    [FONT_NAMES.strong]: DMSans_600SemiBold,
+    [FONT_NAMES.mono]: IBMPlexMono_500Medium,
   });
 }

@@ -93,8 +93,9 @@ describe("a screen reader", () => {
 });
 
 test.each([
-  [{ variant: "duration" }, "done"],
-  [{ inputMode: "numeric" }, "done"],
+  [{ variant: "duration" }, Platform.OS === "ios" ? "done" : "next"],
+  [{ inputMode: "numeric" }, Platform.OS === "ios" ? "done" : "next"],
+  [{}, "next"],
   [{ multiline: true }, undefined],
 ])("the return key of a field with %j is %s", (props, key) => {
   render(<Field label="Field" {...props} />);

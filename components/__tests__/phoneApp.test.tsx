@@ -30,6 +30,11 @@ import { openTestDatabase } from "@/test/sqlite";
 // Only Metro can list the routes. The testing library gives the router its own list.
 jest.mock("expo-router/_ctx", () => ({}));
 
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
 const keyModule = jest.requireMock(
   "../../node_modules/expo-key-event/build/ExpoKeyEventModule",
 );

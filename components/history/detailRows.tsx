@@ -1,48 +1,10 @@
 import { Card, CardBody } from "@/components/ui/card";
-import { Figure } from "@/components/ui/figure";
-import { Column, Row } from "@/components/ui/stack";
+import { Row } from "@/components/ui/stack";
 import { Caption, Text } from "@/components/ui/text";
 import { formatDate, formatTimestamp } from "@/lib/dates";
 import { formatDuration } from "@/lib/format";
-import {
-  EVENT_WORDS,
-  outcomeInWords,
-  type ReviewedEntry,
-} from "@/lib/records/history";
+import { EVENT_WORDS } from "@/lib/records/history";
 import type { Correction, PerfEvent } from "@/lib/records/performance";
-
-export function EntryResult({ entry }: { entry: ReviewedEntry }) {
-  const { actualSec, effectiveSec, correctedAt } = entry;
-  return (
-    <Card testID="performance-entry">
-      <CardBody>
-        <Row align="flex-start">
-          <Text variant="strong" style={{ flex: 1 }}>
-            {entry.number}. {entry.title}
-          </Text>
-          <Caption>{outcomeInWords(entry)}</Caption>
-        </Row>
-        <Row wraps>
-          <Figure label="Planned" value={formatDuration(entry.plannedSec)} />
-          <Figure
-            label="Actual"
-            testID="entry-actual"
-            value={actualSec === null ? "–" : formatDuration(actualSec)}
-          />
-          {correctedAt !== null && effectiveSec !== null ? (
-            <Figure
-              label="Corrected"
-              tone="link"
-              value={formatDuration(effectiveSec)}
-            />
-          ) : (
-            <Column fills />
-          )}
-        </Row>
-      </CardBody>
-    </Card>
-  );
-}
 
 type EventProps = { event: PerfEvent; title: string | undefined };
 

@@ -15,6 +15,14 @@ export function PerformanceLine({ summary }: { summary: PerformanceSummary }) {
         {status}
       </Text>
       {skippedCount > 0 && ` · ${skippedCount}\u00a0skipped`}
+      {summary.correctionCount > 0 && (
+        <>
+          {" · "}
+          <Text variant="label" tone="link">
+            corrected
+          </Text>
+        </>
+      )}
     </Caption>
   );
 }

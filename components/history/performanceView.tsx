@@ -10,21 +10,25 @@ import { DeleteButton } from "@/components/ui/deleteButton";
 import { FailureNotice } from "@/components/ui/failureNotice";
 import { List } from "@/components/ui/list";
 import { Column } from "@/components/ui/stack";
-import { Caption, Heading, Text } from "@/components/ui/text";
+import { Caption, Heading } from "@/components/ui/text";
 import { useDeletePerformance } from "@/hooks/useHistory";
-import { formatDuration } from "@/lib/format";
 import type { PerformanceDetail } from "@/lib/records/history";
 import { subjectOf } from "@/lib/review";
+import { findSplits, type Split } from "@/lib/split";
 import { CorrectionSheet } from "./correctionSheet";
-import { CorrectionCard, EntryResult, EventLine } from "./detailRows";
+import { CorrectionCard, EventLine } from "./detailRows";
+import { EntryResult, SplitOffer } from "./entryResult";
 import { PerformanceLine } from "./performanceLine";
-import { TotalsRow } from "./totalsRow";
+import { SplitSheet } from "./splitSheet";
+import { SummaryCard } from "./summaryCard";
 
 const leave = () => router.dismissTo("/history");
 
 export function PerformanceView({ detail }: { detail: PerformanceDetail }) {
   const { entries, events, corrections } = detail;
   const [isCorrecting, setIsCorrecting] = useState(false);
+  const [split, setSplit] = useState<Split | null>(null);
+  const splits = findSplits(entries);
   const remove = useDeletePerformance(detail.id);
   const played = entries.filter((entry) => entry.actualSec !== null);
   const titles = new Map(
@@ -85,6 +89,7 @@ export function PerformanceView({ detail }: { detail: PerformanceDetail }) {
       }
     >
       <FailureNotice failure={remove.failure} />
+      {split && <SplitSheet split={split} onClose={() => setSplit(null)} />}
       {isCorrecting && (
         <CorrectionSheet
           entries={played}
@@ -98,11 +103,14 @@ export function PerformanceView({ detail }: { detail: PerformanceDetail }) {
         ListHeaderComponent={
           <Column gap={8}>
             <PerformanceLine summary={detail} />
-            <TotalsRow totals={detail} />
-            <Caption>
-              Time paused{" "}
-              <Text variant="mono">{formatDuration(detail.pausedSec)}</Text>
-            </Caption>
+            <SummaryCard detail={detail} />
+            {splits.map((each) => (
+              <SplitOffer
+                key={each.first.id}
+                titles={`“${each.first.title}” and “${each.second.title}”`}
+                onPress={() => setSplit(each)}
+              />
+            ))}
             <Button
               label="Add correction"
               icon={Pencil}

@@ -9,7 +9,7 @@ import { Column, Row } from "@/components/ui/stack";
 import { Caption, Text } from "@/components/ui/text";
 import { useColors } from "@/hooks/useColors";
 import type { EntryRows } from "@/hooks/useEntryRows";
-import { durationInWords, formatMinutes } from "@/lib/format";
+import { durationInWords, formatDuration, formatMinutes } from "@/lib/format";
 import type { EntryRow } from "@/lib/input/entryRows";
 import { dotted } from "@/lib/text";
 import { DragHandle } from "./dragHandle";
@@ -17,12 +17,15 @@ import { DragHandle } from "./dragHandle";
 type Props = {
   row: EntryRow;
   index: number;
+  start: string;
+  blockSec: number | null;
   edit: EntryRows["edit"];
   isDragged: boolean;
   onGrab(): void;
 };
 
-export function EntryCard({ row, index, edit, isDragged, onGrab }: Props) {
+export function EntryCard(props: Props) {
+  const { row, index, start, blockSec, edit, isDragged, onGrab } = props;
   const colors = useColors();
   const { id, title, songSec, plannedSec } = row;
   return (
@@ -46,12 +49,16 @@ export function EntryCard({ row, index, edit, isDragged, onGrab }: Props) {
             <Text variant="strong" numberOfLines={2}>
               {title}
             </Text>
-            <Caption numberOfLines={1}>
+            <Caption numberOfLines={3}>
               {dotted(
                 `#${index + 1}`,
+                start.replaceAll(" ", "\u00a0"),
                 plannedSec === null ? row.key : durationInWords(plannedSec),
               )}
             </Caption>
+            {blockSec !== null && (
+              <Caption>After {formatDuration(blockSec)} of songs</Caption>
+            )}
           </Column>
           <Input
             label={`Length of ${title}`}

@@ -5,17 +5,34 @@ import { SCROLL_PROPS } from "@/components/ui/scroll";
 import { Caption } from "@/components/ui/text";
 import { GUTTER } from "@/constants/theme";
 import type { EntryRows } from "@/hooks/useEntryRows";
+import { startInWords, withTimes } from "@/lib/input/setTimes";
 import { EntryCard } from "./entryCard";
 
-type Props = { entries: EntryRows; header: ReactElement; footer: ReactElement };
+type Props = {
+  entries: EntryRows;
+  /** HH:mm, if the set has a time. */
+  setTime: string | undefined;
+  header: ReactElement;
+  footer: ReactElement;
+};
 
 /** Relies on the fixes to react-native-draggable-flatlist in patches/. */
-export function EntryList({ entries: { rows, edit }, header, footer }: Props) {
+export function EntryList({
+  entries: { rows, edit },
+  setTime,
+  header,
+  footer,
+}: Props) {
   return (
     <DraggableFlatList
       {...SCROLL_PROPS}
       // The list does not redraw a row whose index alone has changed.
-      data={rows.map((row, index) => ({ row, index }))}
+      data={withTimes(rows).map(({ row, startSec, blockSec }, index) => ({
+        row,
+        index,
+        start: startInWords(startSec, setTime),
+        blockSec,
+      }))}
       keyExtractor={({ row }) => row.id}
       renderItem={({ item, drag, isActive }) => (
         <EntryCard {...item} edit={edit} isDragged={isActive} onGrab={drag} />

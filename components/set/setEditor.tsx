@@ -9,6 +9,7 @@ import { FieldError } from "@/components/ui/field";
 import { Column, Row } from "@/components/ui/stack";
 import { useSetEditor } from "@/hooks/useSetEditor";
 import type { SetToEdit } from "@/hooks/useSets";
+import { parseTime } from "@/lib/input/eventDate";
 import { BreakSheet } from "./breakSheet";
 import { EntryList } from "./entryList";
 import { EventFields, SetFields } from "./setFields";
@@ -35,6 +36,7 @@ export function SetEditor({ opened }: { opened: SetToEdit | null }) {
         title={opened?.saved ? "Edit set" : "New set"}
         isEdited={editor.isEdited}
         asksOnCancel
+        hasOtherMainButton
         isCovered={sheet !== null}
         failure={editor.failure}
         onSave={editor.save}
@@ -42,6 +44,7 @@ export function SetEditor({ opened }: { opened: SetToEdit | null }) {
       >
         <EntryList
           entries={entries}
+          setTime={parseTime(form.values.eventTime).value}
           header={<SetFields form={form} />}
           footer={
             <Column gap={8}>

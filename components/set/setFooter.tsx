@@ -8,9 +8,11 @@ import { Caption } from "@/components/ui/text";
 import { GUTTER } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
 import { useStageState } from "@/hooks/useStage";
+import { useUsualLengths } from "@/hooks/useUsualLengths";
 import { formatDifference, formatDuration } from "@/lib/format";
 import { plannedTotalSec, type EntryRow } from "@/lib/input/entryRows";
 import { typedTarget } from "@/lib/input/setForm";
+import { usualTotalSec } from "@/lib/input/setTimes";
 
 type Props = {
   setId: string;
@@ -25,6 +27,10 @@ export function SetFooter({ setId, rows, target, onStart, onStandBy }: Props) {
   const running = useStageState(({ live }) => live?.performance);
   const canPlay = rows.length > 0 && running === undefined;
   const totalSec = plannedTotalSec(rows);
+  const usualSec = usualTotalSec(
+    rows,
+    useUsualLengths(rows.flatMap(({ songId }) => songId ?? [])),
+  );
   const targetSec = typedTarget.safeParse(target).data;
   return (
     <Column
@@ -40,13 +46,22 @@ export function SetFooter({ setId, rows, target, onStart, onStandBy }: Props) {
         />
         {targetSec ? (
           <Figure
-            label="Against target"
+            label="Difference"
             size="large"
             testID="set-difference"
             value={formatDifference(totalSec - targetSec)}
             tone={toneOfDifference(totalSec - targetSec)}
           />
         ) : null}
+        {usualSec !== null && (
+          <Figure
+            label="Usually"
+            size="large"
+            testID="set-usual"
+            value={formatDuration(usualSec)}
+            tone={toneOfDifference(usualSec - (targetSec ?? usualSec))}
+          />
+        )}
       </Row>
       <Row>
         <Button
@@ -60,7 +75,6 @@ export function SetFooter({ setId, rows, target, onStart, onStandBy }: Props) {
           size="small"
           label="Start performance"
           icon={Play}
-          variant="secondary"
           disabled={!canPlay}
           onPress={onStart}
         />

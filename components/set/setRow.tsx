@@ -18,7 +18,7 @@ import type { SetSummary } from "@/lib/records/setlist";
 import { countOf, dotted } from "@/lib/text";
 
 export function SetRow({ set }: { set: SetSummary }) {
-  const { id, plannedSec, targetSec } = set;
+  const { id, plannedTotalSec, targetSec } = set;
   const { standBy, duplicate, remove } = useSetActions(id);
   const isPerforming = useIsPerforming();
   const event = dotted(set.eventAt && formatDate(set.eventAt), set.venueName);
@@ -35,9 +35,11 @@ export function SetRow({ set }: { set: SetSummary }) {
           {countOf(set.entryCount, "entry", "entries")} ·{" "}
           <Text
             variant="smallMono"
-            tone={toneOfDifference(plannedSec - (targetSec ?? plannedSec))}
+            tone={toneOfDifference(
+              plannedTotalSec - (targetSec ?? plannedTotalSec),
+            )}
           >
-            {formatDuration(plannedSec)}
+            {formatDuration(plannedTotalSec)}
           </Text>
           {targetSec !== null && (
             <>

@@ -21,18 +21,23 @@ export function FeedbackSection() {
         hint="Versions and counts. Never titles or notes."
         {...optIn}
       />
-      <Caption>
-        {url
-          ? `Exactly this will be sent to ${url}:`
-          : "This build has no feedback address, so nothing can be sent."}
-      </Caption>
-      <Card>
-        <CardBody>
-          <Text variant="mono" testID="feedback-preview">
-            {body}
-          </Text>
-        </CardBody>
-      </Card>
+      {!url && (
+        <Caption>
+          This build has no feedback address, so nothing can be sent.
+        </Caption>
+      )}
+      {message.value.trim() !== "" && (
+        <>
+          {url && <Caption>Exactly this will be sent to {url}:</Caption>}
+          <Card>
+            <CardBody>
+              <Text variant="smallMono" testID="feedback-preview">
+                {body}
+              </Text>
+            </CardBody>
+          </Card>
+        </>
+      )}
       <Button
         label="Send"
         variant="outline"

@@ -11,6 +11,7 @@ import { PedalSetting } from "./pedalSetting";
 import { Section } from "./section";
 import { SetAsideFiles } from "./setAsideFiles";
 import { SettingSwitch } from "./settingSwitch";
+import { ThemeSetting } from "./themeSetting";
 
 export function SettingsView() {
   const keepAwake = useSetting("keepAwake");
@@ -25,12 +26,15 @@ export function SettingsView() {
           />
           <PedalSetting />
         </Section>
+        <ThemeSetting />
         <BackupSection />
         <SetAsideFiles />
         <ExportSection />
         <OfflineSection />
         <FeedbackSection />
-        <Caption>Setlist Timer {APP_INFO.appVersion}</Caption>
+        <Caption testID="app-version">
+          Setlist Timer {APP_INFO.appVersion}
+        </Caption>
       </Scroll>
     </TabScreen>
   );

@@ -9,8 +9,11 @@ import { StatusBar } from "expo-status-bar";
 
 import { Stage } from "@/components/stage/stage";
 import { WithPortalHost } from "@/components/ui/portal";
+import { ColorsContext } from "@/hooks/useColors";
+import { useSettingsOrDefaults } from "@/hooks/useSetting";
 import { useStageState } from "@/hooks/useStage";
 import { useStayAwake } from "@/hooks/useStayAwake";
+import { useTheme } from "@/hooks/useTheme";
 import { useTimeout } from "@/hooks/useTimeout";
 import { DOUBLE_TAP_GUARD } from "@/platform/touches";
 import { loadLaterScreens } from "./later";
@@ -25,7 +28,6 @@ export function AppFrame({ children }: { children: ReactNode }) {
   return (
     <View style={styles.fill} {...DOUBLE_TAP_GUARD}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {" "}
         <StatusBar />
         <LaunchGate>
           <WithPortalHost>
@@ -43,18 +45,20 @@ function StageOverRoutes({ children }: { children: ReactNode }) {
   const isPrompting = useStageState(({ live }) => live?.awayMs != null);
   // After Resume, the stage is drawn first.
   const hasRoutes = useDeferredValue(!isPrompting);
-  useStayAwake();
+  const settings = useSettingsOrDefaults();
+  const colors = useTheme(settings?.theme ?? "system", isOnStage);
+  useStayAwake(settings?.keepAwake ?? false);
   // While the prompt is being read, so that they are ready by Resume.
   useTimeout(isPrompting, PROMPT_HEAD_START_MS, () =>
     loadLaterScreens().catch(() => {}),
   );
   return (
-    <>
+    <ColorsContext value={colors}>
       <View style={styles.fill} aria-hidden={isOnStage}>
-        {hasRoutes && children}
+        {hasRoutes && settings && children}
       </View>
       {isOnStage && <Stage />}
-    </>
+    </ColorsContext>
   );
 }
 

@@ -17,6 +17,7 @@ type Props = {
   isEdited: boolean;
   /** Back always asks before it drops changes; Cancel may do so too. */
   asksOnCancel?: boolean;
+  hasOtherMainButton?: boolean;
   /** A sheet is on top. */
   isCovered?: boolean;
   failure: Failure | undefined;
@@ -40,7 +41,13 @@ export function EditorScreen(props: Props) {
           before={
             <CancelButton onPress={isEdited && asksOnCancel ? ask : onLeave} />
           }
-          after={<Button label="Save" onPress={() => props.onSave()} />}
+          after={
+            <Button
+              label="Save"
+              variant={props.hasOtherMainButton ? "outline" : "primary"}
+              onPress={() => props.onSave()}
+            />
+          }
         />
         <FailureNotice failure={props.failure} />
         {props.children}

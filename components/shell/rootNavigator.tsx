@@ -1,4 +1,4 @@
-import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 
 import { PALETTES } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
@@ -6,12 +6,14 @@ import { useStageRouting } from "@/hooks/useStageRouting";
 import { screenLayout } from "./screenFrame";
 
 export function RootNavigator() {
-  const { background } = useColors();
+  const colors = useColors();
+  const { background, card, border, link: primary, foreground: text } = colors;
+  const base = colors === PALETTES.dark ? DarkTheme : DefaultTheme;
   return (
     <ThemeProvider
       value={{
-        ...DefaultTheme,
-        colors: { ...DefaultTheme.colors, background },
+        ...base,
+        colors: { ...base.colors, background, card, border, primary, text },
       }}
     >
       <Stack screenLayout={screenLayout} screenOptions={{ headerShown: false }}>

@@ -11,6 +11,7 @@ import type { Song } from "@/lib/records/song";
 import { DeleteSongConfirmation } from "./deleteSongConfirmation";
 import { KeyField } from "./keyField";
 import { TagsField } from "./tagsField";
+import { UsualLengthOffer } from "./usualLengthOffer";
 
 const leave = () => router.dismissTo("/");
 
@@ -40,6 +41,12 @@ export function SongEditor({ saved }: { saved: Song | null }) {
             <Field label="BPM" inputMode="numeric" {...form.field("bpm")} />
           </Column>
         </Row>
+        {saved && (
+          <UsualLengthOffer
+            songId={saved.id}
+            onUse={form.field("targetSec").onChangeText}
+          />
+        )}
         <KeyField {...form.field("key")} />
         <Field
           label="Stage cue"

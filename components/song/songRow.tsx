@@ -23,6 +23,8 @@ export function SongRow({ song, onAskDelete }: Props) {
   return (
     <Swipeable
       ref={swipeable}
+      // Or it would clip the card's shadow.
+      containerStyle={{ overflow: "visible" }}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => (hasSwiped.current = true)}
       onSwipeableClose={() => (hasSwiped.current = false)}

@@ -16,11 +16,14 @@ export function TagsField({ value, onChangeText, ...field }: FieldBinding) {
         label="Tags"
         placeholder="Separate tags with commas"
         autoCapitalize="none"
-        submitBehavior="submit"
-        blurOnSubmit={false}
         value={typing}
         onChangeText={(typed) => onChangeText(joinTagField(chips, typed))}
-        onSubmitEditing={() => onChangeText(joinTagField([...chips, typing]))}
+        // With no tag to end, Enter moves on as in any field.
+        onEnter={
+          typing
+            ? () => onChangeText(joinTagField([...chips, typing]))
+            : undefined
+        }
       />
       {chips.length > 0 && (
         <Row wraps>

@@ -1,5 +1,11 @@
 import { useId } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  View,
+  type PressableStateCallbackType,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import type { LucideIcon } from "lucide-react-native";
 
 import { RADII, TOUCH_SIZE, type ColorName } from "@/constants/theme";
@@ -31,6 +37,8 @@ export type ButtonProps = Omit<PressableProps, "style" | "children"> & {
   size?: "default" | "small" | "icon";
   /** A size that the system's text size does not change. */
   fixedTextSize?: number;
+  /** A longer label ends in an ellipsis. */
+  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -41,13 +49,20 @@ export function Button({
   variant = "primary",
   size = "default",
   fixedTextSize,
+  numberOfLines,
   style,
   ...props
 }: ButtonProps) {
   const colors = useColors();
   const detailId = useId();
-  const lookWhen = (isPressed: boolean): Look =>
-    isPressed ? PRESSED : VARIANTS[variant];
+  const look: Look = VARIANTS[variant];
+  // Under a pointer, a filled button fades a little, and any other one fills.
+  const lookWhen = ({ pressed, hovered }: PressableStateCallbackType): Look =>
+    pressed
+      ? PRESSED
+      : hovered && !look.fill
+        ? { ...look, fill: "muted" }
+        : look;
 
   return (
     <Pressable
@@ -56,8 +71,8 @@ export function Button({
       accessibilityHint={detail}
       aria-describedby={detail && detailId}
       {...props}
-      style={({ pressed }) => {
-        const { fill, border } = lookWhen(pressed);
+      style={(state) => {
+        const { fill, border } = lookWhen(state);
         return [
           styles.base,
           styles[size],
@@ -66,12 +81,13 @@ export function Button({
             borderColor: border ? colors[border] : "transparent",
             outlineColor: colors.link,
           },
+          state.hovered && look.fill && styles.hovered,
           props.disabled && styles.disabled,
           style,
         ];
       }}
     >
-      {({ pressed }) => (
+      {(state) => (
         <Face
           icon={icon}
           label={label}
@@ -79,7 +95,8 @@ export function Button({
           detailId={detailId}
           size={size}
           fixedTextSize={fixedTextSize}
-          tone={lookWhen(pressed).text}
+          numberOfLines={numberOfLines}
+          tone={lookWhen(state).text}
         />
       )}
     </Pressable>
@@ -88,7 +105,7 @@ export function Button({
 
 type FaceProps = Pick<
   ButtonProps,
-  "icon" | "label" | "detail" | "size" | "fixedTextSize"
+  "icon" | "label" | "detail" | "size" | "fixedTextSize" | "numberOfLines"
 >;
 
 /** A component of its own, so that a press or a lock does not redraw the icon. */
@@ -99,6 +116,7 @@ function Face(props: FaceProps & { tone: ColorName; detailId: string }) {
     <Text
       variant={size === "small" ? "label" : "strong"}
       tone={tone}
+      numberOfLines={props.numberOfLines}
       allowFontScaling={!fixedTextSize}
       style={[styles.label, !!fixedTextSize && { fontSize: fixedTextSize }]}
     >
@@ -146,6 +164,7 @@ const styles = StyleSheet.create({
   icon: {},
   lines: { flex: 1, alignItems: "flex-start" },
   detail: { maxWidth: "100%", userSelect: "none" },
+  hovered: { opacity: 0.9 },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1, textAlign: "center", userSelect: "none" },
 });

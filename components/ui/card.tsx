@@ -5,12 +5,16 @@ import { useColors } from "@/hooks/useColors";
 import { Pressable, type PressableProps } from "./pressable";
 
 export function Card({ style, ...props }: ViewProps) {
-  const { card, border } = useColors();
+  const { card, border, shadow } = useColors();
   return (
     <View
       style={[
         styles.card,
-        { backgroundColor: card, borderColor: border },
+        {
+          backgroundColor: card,
+          borderColor: border,
+          boxShadow: `0 1px 3px ${shadow}`,
+        },
         style,
       ]}
       {...props}
@@ -29,10 +33,13 @@ export function CardButton(props: Omit<PressableProps, "style">) {
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [
+      style={({ pressed, hovered }) => [
         styles.body,
         styles.button,
-        { backgroundColor: pressed ? muted : undefined, outlineColor: link },
+        {
+          backgroundColor: pressed || hovered ? muted : undefined,
+          outlineColor: link,
+        },
       ]}
     />
   );

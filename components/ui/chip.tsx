@@ -6,7 +6,13 @@ export function Chip(props: ButtonProps) {
     <Button
       variant="outline"
       size="small"
-      style={{ borderRadius: RADII.pill, paddingHorizontal: 16, maxWidth: 260 }}
+      numberOfLines={1}
+      style={{
+        borderRadius: RADII.pill,
+        paddingHorizontal: 16,
+        maxWidth: 260,
+        flexShrink: 1,
+      }}
       {...props}
     />
   );

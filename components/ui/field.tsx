@@ -1,8 +1,12 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import type { ZodType } from "zod";
 
+import { TOUCH_SIZE } from "@/constants/theme";
 import { durationEcho } from "@/lib/input/typed";
 import { Alert } from "./alert";
 import { Chip } from "./chip";
+import { useFieldOrder } from "./fieldOrder";
 import { Input, type InputProps } from "./input";
 import { Column, Row } from "./stack";
 import { Caption, Text } from "./text";
@@ -13,15 +17,34 @@ type FieldProps = InputProps & {
   echoTestID?: string;
   /** Another reading of what was typed. One tap types it instead. */
   offer?: string;
+  /** A control inside the field, at its end. */
+  trailing?: ReactNode;
 };
 
-export function Field({ echo, echoTestID, offer, ...input }: FieldProps) {
+export function Field({
+  echo,
+  echoTestID,
+  offer,
+  trailing,
+  ...input
+}: FieldProps) {
+  const { input: ref, moveOn } = useFieldOrder();
   return (
     <Column gap={6}>
       <Text variant="label" aria-hidden>
         {input.label}
       </Text>
-      <Input {...input} />
+      <View>
+        <Input
+          ref={ref}
+          style={!!trailing && { paddingRight: TOUCH_SIZE }}
+          {...input}
+          onEnter={input.multiline ? undefined : (input.onEnter ?? moveOn)}
+        />
+        {trailing && (
+          <View style={{ position: "absolute", right: 0 }}>{trailing}</View>
+        )}
+      </View>
       <FieldError message={input.error} label={input.label} />
       {!input.error && echo !== undefined && (
         <Caption testID={echoTestID} style={{ minHeight: 19 }}>

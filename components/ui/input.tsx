@@ -1,5 +1,10 @@
-import { useEffect, useRef } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { useEffect, useRef, type RefObject } from "react";
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from "react-native";
 
 import { FONTS, RADII, TOUCH_SIZE } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
@@ -12,6 +17,9 @@ export type InputProps = TextInputProps & {
   /** The input takes the focus whenever this changes. */
   focusRequest?: number;
   variant?: "text" | "duration";
+  /** Enter then keeps the keyboard up. */
+  onEnter?(): void;
+  ref?: RefObject<TextInput | null>;
 };
 
 export function Input({
@@ -21,14 +29,17 @@ export function Input({
   variant = "text",
   inputMode = variant === "duration" ? "decimal" : undefined,
   style,
+  ref,
+  onEnter,
   ...props
 }: InputProps) {
   const colors = useColors();
   const isNumberPad = inputMode === "decimal" || inputMode === "numeric";
-  const input = useRef<TextInput>(null);
+  const ownRef = useRef<TextInput>(null);
+  const input = ref ?? ownRef;
   useEffect(() => {
     if (focusRequest) input.current?.focus();
-  }, [focusRequest]);
+  }, [focusRequest, input]);
 
   return (
     <TextInput
@@ -40,6 +51,14 @@ export function Input({
       inputMode={inputMode}
       // An iOS number pad gets a key that closes it only when one is named.
       enterKeyHint={isNumberPad ? "done" : undefined}
+      {...(onEnter &&
+        !(isNumberPad && Platform.OS === "ios") && {
+          enterKeyHint: "next",
+          submitBehavior: "submit",
+          // What react-native-web knows that by.
+          blurOnSubmit: false,
+          onSubmitEditing: onEnter,
+        })}
       placeholderTextColor={colors.onMuted}
       style={[
         styles.input,

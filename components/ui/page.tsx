@@ -11,6 +11,7 @@ import { SafeAreaView, type Edge } from "react-native-safe-area-context";
 
 import { COLUMN_WIDTH } from "@/constants/theme";
 import { useColors } from "@/hooks/useColors";
+import { FieldOrder } from "./fieldOrder";
 
 type Props = Pick<ViewProps, "aria-hidden" | "testID"> & {
   children: ReactNode;
@@ -36,7 +37,7 @@ export function Page({ children, edges, ...props }: Props) {
             { borderColor: border },
           ]}
         >
-          {children}
+          <FieldOrder>{children}</FieldOrder>
         </View>
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -23,9 +23,12 @@ export function SwitchRow({ label, hint, value, onChange }: Props) {
       aria-checked={value}
       accessibilityHint={hint}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [
+      style={({ pressed, hovered }) => [
         styles.row,
-        { opacity: pressed ? 0.6 : 1, outlineColor: colors.link },
+        {
+          opacity: pressed ? 0.6 : hovered ? 0.85 : 1,
+          outlineColor: colors.link,
+        },
       ]}
     >
       <Column fills gap={2}>

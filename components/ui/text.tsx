@@ -25,7 +25,10 @@ export function Text({
 }: Props) {
   const color = useColors()[tone];
   return (
-    <NativeText style={[variants[variant], { color }, style]} {...props} />
+    <NativeText
+      style={[variants[variant], { color, maxWidth: "100%" }, style]}
+      {...props}
+    />
   );
 }
 

@@ -143,7 +143,7 @@ test("a set's total takes overrides and breaks, and follows its songs", async ()
   await saveSetlist(sql, draft, NOW);
   await saveSong(sql, songDraft("Song 1", { targetSec: 110 }), NOW);
   expect(await listSets(sql, 9)).toMatchObject([
-    { entryCount: 3, plannedSec: 460 },
+    { entryCount: 3, plannedTotalSec: 460 },
   ]);
   expect((await getSetPlan(sql, "Friday")).entries[2].title).toBe("Break");
 });
@@ -167,7 +167,7 @@ test("a duplicate has its own entries, and a name that fits", async () => {
   await duplicateSetlist(sql, "Friday", newId, NOW);
   await deleteSetlist(sql, "Friday");
   expect(await listSets(sql, 9)).toMatchObject([
-    { name: `${"🎸".repeat(193)} (copy)`, entryCount: 1, plannedSec: 100 },
+    { name: `${"🎸".repeat(193)} (copy)`, entryCount: 1, plannedTotalSec: 100 },
   ]);
 });
 

@@ -11,11 +11,15 @@ CREATE TABLE setDrafts (
 ) STRICT;
 
 ALTER TABLE settings ADD COLUMN footPedal INTEGER NOT NULL DEFAULT 0;
+ALTER TABLE settings ADD COLUMN theme TEXT NOT NULL DEFAULT 'system'
+  CHECK (theme IN ('light', 'dark', 'system'));
 ALTER TABLE setlists ADD COLUMN offStageBy TEXT;
 ALTER TABLE performances ADD COLUMN offStageAt TEXT;
 ALTER TABLE perfEntries ADD COLUMN songId TEXT;
 ALTER TABLE perfEntries ADD COLUMN playedOrder INTEGER
   CHECK (playedOrder IS NULL OR (playedOrder >= 0 AND actualSec IS NOT NULL));
+CREATE INDEX playsBySong ON perfEntries (coalesce(songId, 'title:' || title))
+  WHERE kind = 'song' AND outcome = 'completed';
 
 ALTER TABLE events RENAME TO eventsV1;
 CREATE TABLE events (

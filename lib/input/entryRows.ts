@@ -1,6 +1,6 @@
 import { sumBy } from "@/lib/collections";
 import { formatDuration } from "@/lib/format";
-import { UNLABELLED_BREAK } from "@/lib/records/entry";
+import { breakTitle, durationSecOf } from "@/lib/records/entry";
 import { songSeconds } from "@/lib/records/fields";
 import type { EntryDraft, PlannedEntry } from "@/lib/records/setlist";
 import type { SongSummary } from "@/lib/records/song";
@@ -51,7 +51,7 @@ export function breakRow(
     id,
     kind: "break",
     songId: null,
-    title: fields.breakLabel ?? UNLABELLED_BREAK,
+    title: breakTitle(fields.breakLabel),
     key: null,
     songSec: null,
   });
@@ -87,5 +87,5 @@ export function movedRow(rows: EntryRow[], from: number, to: number) {
 }
 
 export function plannedTotalSec(rows: EntryRow[]): number {
-  return sumBy(rows, (row) => row.plannedSec ?? row.songSec ?? 0);
+  return sumBy(rows, durationSecOf);
 }

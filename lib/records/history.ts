@@ -28,9 +28,18 @@ export type Totals = {
 };
 
 export type PerformanceSummary = Totals &
-  Pick<Performance, "id" | "setName" | "startedAt" | "status">;
+  Pick<
+    Performance,
+    "id" | "setName" | "startedAt" | "status" | "targetSec" | "offStageAt"
+  > & { correctionCount: number };
 
-export type StageTimes = { onStageSec: number; pausedSec: number };
+export type StageTimes = {
+  onStageSec: number;
+  pausedSec: number;
+  /** Null without a target, or if no entry ended. So too for the curfew. */
+  overTargetSec: number | null;
+  overCurfewSec: number | null;
+};
 
 export type PerformanceDetail = PerformanceSummary &
   StageTimes & {

@@ -28,6 +28,7 @@ export const setEntrySchema = z
     kind: entryKind,
     songId: field.optional(field.id),
     breakLabel: field.optional(field.text(LIMITS.name)),
+    /** An override, or the length of a break. */
     plannedSec: field.optional(field.slotSeconds),
   })
   .refine(
@@ -47,14 +48,17 @@ export type SetlistDraft = Omit<Setlist, "createdAt" | "updatedAt"> & {
 };
 
 /** A set entry joined with its song. */
-export type PlannedEntry = SetEntry & {
-  title: string;
+export type JoinedEntry = SetEntry & {
+  songTitle: string | null;
   artist: string | null;
   key: string | null;
   bpm: number | null;
   cue: string | null;
   songSec: number | null;
-  /** The override if there is one, else the song's target. */
+};
+
+export type PlannedEntry = Omit<JoinedEntry, "songTitle"> & {
+  title: string;
   durationSec: number;
 };
 
@@ -63,4 +67,4 @@ export type SetPlan = Setlist & { entries: PlannedEntry[] };
 export type SetSummary = Pick<
   Setlist,
   "id" | "name" | "eventAt" | "venueName" | "targetSec"
-> & { entryCount: number; plannedSec: number };
+> & { entryCount: number; plannedTotalSec: number };

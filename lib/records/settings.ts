@@ -1,4 +1,7 @@
+export type Theme = "light" | "dark" | "system";
+
 export type Settings = {
+  theme: Theme;
   keepAwake: boolean;
   footPedal: boolean;
   diagnosticsOptIn: boolean;

@@ -95,6 +95,7 @@ function endEntry(outcome: EntryResult["outcome"]): Effect {
       },
       activeMs: state.activeMs,
       endedMs: state.lastEventMs,
+      endedAt: state.lastEventAt,
       wasPaused: state.phase === "paused",
       isOvertaken: false,
       before: state.lastEnded,

@@ -24,17 +24,21 @@ export type Readout = {
   changesAtMs: number;
 };
 
-/** For a set that ends at that moment: the worse of the target and the curfew. */
-export function timeOver(
-  { targetSec, offStageAt }: Slot,
-  end: Moment,
-): TimeOver | null {
-  const target =
-    targetSec === null ? null : Math.floor(end.timeMs / 1000) - targetSec;
-  const curfew =
-    offStageAt === null
-      ? null
-      : Math.floor((end.wallMs - Date.parse(offStageAt)) / 1000);
+/** For a set that ends at that moment. */
+export function timesOver({ targetSec, offStageAt }: Slot, end: Moment) {
+  return {
+    target:
+      targetSec === null ? null : Math.floor(end.timeMs / 1000) - targetSec,
+    curfew:
+      offStageAt === null
+        ? null
+        : Math.floor((end.wallMs - Date.parse(offStageAt)) / 1000),
+  };
+}
+
+/** The worse of the two. */
+export function timeOver(slot: Slot, end: Moment): TimeOver | null {
+  const { target, curfew } = timesOver(slot, end);
   if (curfew !== null && (target === null || curfew > target)) {
     return { sec: curfew, against: "Curfew" };
   }

@@ -20,6 +20,7 @@ export type Ended = {
   result: EntryResult;
   activeMs: number;
   endedMs: number;
+  endedAt: string;
   wasPaused: boolean;
   /** A Play now or an encore has come since. */
   isOvertaken: boolean;

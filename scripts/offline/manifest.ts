@@ -29,8 +29,8 @@ export function writeManifest(folder: string): string[] {
   return [
     `<link rel="manifest" href="/manifest.json">`,
     `<link rel="apple-touch-icon" href="/icons/192.png">`,
-    // Spares a dark screen the white of a page that has not yet drawn.
-    `<meta name="color-scheme" content="light dark">`,
+    // Dark until the app has drawn, like the splash: a relaunch must not flash.
+    `<style>body{background-color:${PALETTES.dark.background}}</style>`,
     ...(["light", "dark"] as const).map(
       (scheme) =>
         `<meta name="theme-color" media="(prefers-color-scheme: ${scheme})" content="${PALETTES[scheme].background}">`,
