@@ -3,6 +3,7 @@ const ESM_PACKAGES = [
   "@react-native",
   "expo",
   "@expo",
+  "@exodus/bytes",
   "@rn-primitives",
   "lucide-react-native",
   "standard-navigation",

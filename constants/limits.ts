@@ -12,4 +12,9 @@ export const LIMITS = {
   songSec: 3600,
   longestSec: 24 * 3600,
   backupBytes: 128 * 1024 * 1024,
+  importBytes: 10 * 1024 * 1024,
+  importLines: 20_000,
 } as const;
+
+/** What a song gets when it arrives without a length. */
+export const UNTIMED_SONG = { length: "4:00", tag: "check length" } as const;

@@ -12,18 +12,25 @@ import type { NewBreak } from "@/lib/input/setForm";
 import type { SongSummary } from "@/lib/records/song";
 import { newId } from "@/platform/ids";
 
+export const SET_LIMIT = `A set holds at most ${LIMITS.entriesPerSet} entries.`;
+
 export type EntryRows = ReturnType<typeof useEntryRows>;
 
 /** The unsaved entry list of the set editor. */
 export function useEntryRows(initial: EntryRow[]) {
   const [rows, setRows] = useState(initial);
 
-  function add(row: EntryRow) {
-    setRows((old) => (old.length < LIMITS.entriesPerSet ? [...old, row] : old));
+  function add(...added: EntryRow[]) {
+    setRows((old) =>
+      old.length + added.length <= LIMITS.entriesPerSet
+        ? [...old, ...added]
+        : old,
+    );
   }
 
   // Apart from `rows`, so that a row is redrawn only when it changes itself.
   const edit = {
+    add,
     addSong: (song: SongSummary) => add(songRow(newId(), song)),
     addBreak: (fields: NewBreak) => add(breakRow(newId(), fields)),
     move: (from: number, to: number) =>
@@ -39,9 +46,6 @@ export function useEntryRows(initial: EntryRow[]) {
   return {
     rows,
     edit,
-    limitMessage:
-      rows.length >= LIMITS.entriesPerSet
-        ? `A set holds at most ${LIMITS.entriesPerSet} entries.`
-        : undefined,
+    limitMessage: rows.length >= LIMITS.entriesPerSet ? SET_LIMIT : undefined,
   };
 }

@@ -1,19 +1,25 @@
 import { useMemo, useState } from "react";
 
-import { deleteDraft, type SetToEdit } from "@/db/setDrafts";
+import { LIMITS } from "@/constants/limits";
+import { deleteDraft, putDraft, type SetToEdit } from "@/db/setDrafts";
 import { saveSetlist } from "@/db/setlists";
+import { putSongs } from "@/db/songs";
 import { isSameValue } from "@/lib/collections";
+import { Refusal } from "@/lib/errors";
+import type { Additions } from "@/lib/import/additions";
 import { entryProblem } from "@/lib/input/entryRows";
 import { editsOfSaved, typedSetOf } from "@/lib/input/setEdits";
 import { setForm, withSavedEventAt } from "@/lib/input/setForm";
 import { toEntryDraft } from "@/lib/records/entry";
+import { countOf } from "@/lib/text";
 import { clock } from "@/platform/clock";
 import { newId } from "@/platform/ids";
 import { useAction } from "./useAction";
-import { useEntryRows } from "./useEntryRows";
+import { SET_LIMIT, useEntryRows } from "./useEntryRows";
 import { useForm } from "./useForm";
 import { useServices } from "./useServices";
 import { useSetDraft } from "./useSetDraft";
+import { useShareSet } from "./useShareSet";
 import { useStart } from "./useStart";
 
 export type SetEditorState = ReturnType<typeof useSetEditor>;
@@ -59,6 +65,24 @@ export function useSetEditor(opened: SetToEdit | null, onLeave: () => void) {
     return true;
   }
 
+  /** New songs and the draft that lists them commit together, or not at all. */
+  async function addWithSongs({ songs, entries: added }: Additions) {
+    const all = [...rows, ...added];
+    const excess = all.length - LIMITS.entriesPerSet;
+    if (excess > 0) {
+      throw new Refusal(
+        SET_LIMIT,
+        `That is ${countOf(excess, "entry", "entries")} too many.`,
+      );
+    }
+    await database.write(async (sql) => {
+      await putSongs(sql, songs);
+      await putDraft(sql, id, typedSetOf({ values, rows: all }));
+    });
+    entries.edit.add(...added);
+  }
+
+  const share = useShareSet({ values, rows });
   const save = useAction("The set could not be saved.", async () => {
     if (await store()) onLeave();
   });
@@ -82,8 +106,11 @@ export function useSetEditor(opened: SetToEdit | null, onLeave: () => void) {
       standBy.failure ??
       save.failure ??
       discard.failure ??
+      share.failure ??
       draftFailure,
     save: () => save.run(),
+    addWithSongs,
+    share: () => share.run(),
     start: start.run,
     standBy: () => standBy.run(),
     discard: () => discard.run(),

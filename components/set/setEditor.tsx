@@ -1,8 +1,11 @@
 import { useState } from "react";
 import { router } from "expo-router";
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import Coffee from "lucide-react-native/icons/coffee";
 import Plus from "lucide-react-native/icons/plus";
+import Share2 from "lucide-react-native/icons/share-2";
 
+import { ImportSheet } from "@/components/import/importSheet";
 import { EditorScreen } from "@/components/shell/editorScreen";
 import { Button } from "@/components/ui/button";
 import { FieldError } from "@/components/ui/field";
@@ -21,7 +24,7 @@ const leave = () => router.dismissTo("/sets");
 export function SetEditor({ opened }: { opened: SetToEdit | null }) {
   const editor = useSetEditor(opened, leave);
   const { form, entries } = editor;
-  const [sheet, setSheet] = useState<"song" | "break" | null>(null);
+  const [sheet, setSheet] = useState<"song" | "break" | "list" | null>(null);
   const closeSheet = () => setSheet(null);
   const adder = {
     variant: "outline",
@@ -63,6 +66,21 @@ export function SetEditor({ opened }: { opened: SetToEdit | null }) {
                   onPress={() => setSheet("break")}
                 />
               </Row>
+              <Row>
+                <Button
+                  {...adder}
+                  label="Paste list"
+                  icon={ClipboardPaste}
+                  onPress={() => setSheet("list")}
+                />
+                <Button
+                  {...adder}
+                  label="Share"
+                  icon={Share2}
+                  disabled={entries.rows.length === 0}
+                  onPress={editor.share}
+                />
+              </Row>
               <EventFields form={form} />
             </Column>
           }
@@ -76,7 +94,19 @@ export function SetEditor({ opened }: { opened: SetToEdit | null }) {
         />
       </EditorScreen>
       {sheet === "song" && (
-        <SongPicker entries={entries} onClose={closeSheet} />
+        <SongPicker
+          entries={entries}
+          target={form.values.targetSec}
+          onCreate={editor.addWithSongs}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === "list" && (
+        <ImportSheet
+          into="set"
+          onAdd={editor.addWithSongs}
+          onClose={closeSheet}
+        />
       )}
       {sheet === "break" && (
         <BreakSheet onAdd={entries.edit.addBreak} onClose={closeSheet} />

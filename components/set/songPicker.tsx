@@ -1,6 +1,7 @@
 import { useState } from "react";
 import Music from "lucide-react-native/icons/music";
 
+import { NewSongOffer } from "@/components/import/newSongOffer";
 import { SongLine } from "@/components/song/songLine";
 import { Alert } from "@/components/ui/alert";
 import { Button } from "@/components/ui/button";
@@ -12,23 +13,42 @@ import { Sheet } from "@/components/ui/sheet";
 import { Caption, Text } from "@/components/ui/text";
 import { GUTTER } from "@/constants/theme";
 import type { EntryRows } from "@/hooks/useEntryRows";
+import type { AddToStore } from "@/hooks/useImport";
 import { useSongList } from "@/hooks/useSongs";
 import { formatDuration } from "@/lib/format";
 import { plannedTotalSec } from "@/lib/input/entryRows";
+import { typedTarget } from "@/lib/input/setForm";
 import type { SongSummary } from "@/lib/records/song";
+import { searchForm } from "@/lib/search";
 import { countOf, dotted } from "@/lib/text";
 
-type Props = { entries: EntryRows; onClose(): void };
+type Props = {
+  entries: EntryRows;
+  /** The set's target time, as typed. */
+  target: string;
+  onCreate: AddToStore;
+  onClose(): void;
+};
 
-export function SongPicker({ entries, onClose }: Props) {
+const timeLeft = (sec: number) =>
+  `${formatDuration(Math.abs(sec))} ${sec < 0 ? "over" : "left"}`;
+
+export function SongPicker({ entries, target, onCreate, onClose }: Props) {
   const { rows, edit, limitMessage } = entries;
   const [search, setSearch] = useState("");
   const songs = useSongList(search, null);
+  const title = search.trim();
+  const offersNew =
+    title !== "" &&
+    songs.data?.every((song) => searchForm(song.title) !== searchForm(title));
+  const totalSec = plannedTotalSec(rows);
+  const targetSec = typedTarget.safeParse(target).data;
   const tally =
     limitMessage ??
     dotted(
       countOf(rows.length, "entry", "entries"),
-      formatDuration(plannedTotalSec(rows)),
+      formatDuration(totalSec),
+      !!targetSec && timeLeft(targetSec - totalSec),
     );
   return (
     <Sheet
@@ -56,11 +76,18 @@ export function SongPicker({ entries, onClose }: Props) {
           />
         )}
         empty={
-          <EmptyState
-            icon={Music}
-            title={search ? "No songs match" : "No songs yet"}
-            hint="Songs come from your library. Save this set, and add them on the Songs tab."
-          />
+          title ? (
+            <Caption>No songs match</Caption>
+          ) : (
+            <EmptyState
+              icon={Music}
+              title="No songs yet"
+              hint="Type a title above to create a song."
+            />
+          )
+        }
+        ListFooterComponent={
+          offersNew ? <NewSongOffer title={title} onCreate={onCreate} /> : null
         }
       />
     </Sheet>

@@ -2,12 +2,16 @@ import { useState } from "react";
 import Music from "lucide-react-native/icons/music";
 import Search from "lucide-react-native/icons/search";
 
+import { ImportSheet } from "@/components/import/importSheet";
 import { TabScreen } from "@/components/shell/tabScreen";
 import { AddButton } from "@/components/ui/addButton";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/emptyState";
 import { FailureNotice } from "@/components/ui/failureNotice";
 import { QueryList } from "@/components/ui/queryList";
 import { SearchInput } from "@/components/ui/searchInput";
+import { Row } from "@/components/ui/stack";
+import { useAddToLibrary } from "@/hooks/useImport";
 import {
   useDeleteSong,
   useIsLibraryEmpty,
@@ -20,13 +24,35 @@ import { SongRow } from "./songRow";
 import { TagFilter } from "./tagFilter";
 
 export function SongList() {
+  const [isImporting, setIsImporting] = useState(false);
+  const addToLibrary = useAddToLibrary();
+  return (
+    <>
+      <Library onImport={() => setIsImporting(true)} />
+      {isImporting && (
+        <ImportSheet
+          into="library"
+          onAdd={addToLibrary}
+          onClose={() => setIsImporting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function Library({ onImport }: { onImport(): void }) {
   const [search, setSearch] = useState("");
   const filter = useTagFilter();
   const songs = useSongList(search, filter.chosen);
   const [toDelete, setToDelete] = useState<SongSummary | null>(null);
   const remove = useDeleteSong();
   const isEmpty = useIsLibraryEmpty();
-  const add = <AddButton href="/song" />;
+  const add = (
+    <Row>
+      <Button label="Import" variant="outline" onPress={onImport} />
+      <AddButton href="/song" />
+    </Row>
+  );
 
   if (isEmpty) {
     return (
@@ -34,7 +60,7 @@ export function SongList() {
         <EmptyState
           icon={Music}
           title="No songs yet"
-          hint="Start with the songs you play, and how long each one takes."
+          hint="Add the songs you play, or import them from a spreadsheet or a message."
         >
           {add}
         </EmptyState>

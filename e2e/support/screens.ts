@@ -36,6 +36,12 @@ const row =
     app.click(app.id(testID).nth(index));
 const first = (name) => (app) => app.click(app.button(name).first());
 
+/** The last line is new each time, so there is always something to add. */
+const paste = (text) => async (app) => {
+  await app.fill({ "Paste a list": `${text}\nTake ${Date.now()}` });
+  await expect(app.id("import-row").first()).toBeAttached();
+};
+
 export const SCREENS = {
   songs: at("/"),
   "new song": then("songs", "Add", (app) =>
@@ -43,6 +49,7 @@ export const SCREENS = {
   ),
   "song editor": then("songs", row("song-row", 2)),
   "delete a song": then("song editor", "Delete"),
+  "import songs": then("songs", "Import", paste("Song,Length\nTide,3:00")),
   sets: at("/sets"),
   "delete a set": then("sets", first("Delete")),
   "set editor": then("sets", (app) => app.openSet()),
@@ -52,6 +59,10 @@ export const SCREENS = {
     "Cancel",
   ),
   "song picker": then("set editor", "Add song"),
+  "create a song": then("song picker", (app) =>
+    app.fill({ Search: `Unheard of ${Date.now()}` }),
+  ),
+  "paste list": then("set editor", "Paste list", paste("Tide\nBreak")),
   "new break": then("set editor", "Add break", (app) =>
     app.fill({ Duration: "10" }),
   ),
