@@ -17,7 +17,10 @@ module.exports = {
     resolver: "react-native-worklets/jest/resolver.js",
     testMatch: ["**/__tests__/*.test.ts?(x)"],
     testEnvironment: "<rootDir>/test/environment.js",
-    setupFiles: ["<rootDir>/test/fakeDevice.ts"],
+    setupFiles: [
+      "<rootDir>/test/fakeDevice.ts",
+      "<rootDir>/test/import/phoneDecoders.ts",
+    ],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/$1",
       // As Metro resolves it. In the prebuilt copy, Babel cannot find the worklets.

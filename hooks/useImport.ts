@@ -2,9 +2,8 @@ import { useMemo, useState } from "react";
 
 import { UNTIMED_SONG } from "@/constants/limits";
 import type { Sql } from "@/db/database";
-import { listSongs, putSongs } from "@/db/songs";
+import { listSongs } from "@/db/songs";
 import { Refusal } from "@/lib/errors";
-import type { Additions } from "@/lib/import/additions";
 import type { Destination } from "@/lib/import/preview";
 import type { Choices } from "@/lib/import/read";
 import { songForm } from "@/lib/input/songForm";
@@ -12,14 +11,11 @@ import { clock } from "@/platform/clock";
 import { pickFile } from "@/platform/files";
 import { newId } from "@/platform/ids";
 import { useAction } from "./useAction";
+import type { AddToStore } from "./useAddToLibrary";
 import { useForm } from "./useForm";
-import { loadImporter, useImporter } from "./useImporter";
 import { useQuery } from "./useQuery";
-import { useServices } from "./useServices";
 
-/** Writes all of the additions in one transaction, or rejects. */
-export type AddToStore = (additions: Additions) => Promise<void>;
-
+export type Importer = typeof import("@/jobs/imports");
 export type ImportState = ReturnType<typeof useImport>;
 export type Preview = NonNullable<ImportState["preview"]>;
 
@@ -37,17 +33,12 @@ function toggled(ids: ReadonlySet<string>, id: string) {
 
 const firstLine = (text: string) => /^.*/.exec(text)?.[0];
 
-export function useAddToLibrary(): AddToStore {
-  const { database } = useServices();
-  return ({ songs }) => database.write((sql) => putSongs(sql, songs));
-}
-
 export function useImport(
+  importer: Importer,
   into: Destination,
   onAdd: AddToStore,
   onDone: () => void,
 ) {
-  const { importer, failure: loadFailure } = useImporter();
   const songs = useQuery(listAllSongs);
   const [{ text, isFile }, setSource] = useState({ text: "", isFile: false });
   const [choices, setChoices] = useState<Choices>({});
@@ -56,16 +47,16 @@ export function useImport(
   const form = useForm(lengthForm, { targetSec: `${UNTIMED_SONG.length}` });
 
   const library = useMemo(
-    () => songs.data && importer?.indexSongs(songs.data),
+    () => songs.data && importer.indexSongs(songs.data),
     [importer, songs.data],
   );
   const read = useMemo(
     () =>
-      isFile || text.trim() ? importer?.readText(text, choices) : undefined,
+      isFile || text.trim() ? importer.readText(text, choices) : undefined,
     [importer, text, isFile, choices],
   );
   const matched = useMemo(
-    () => read && library && importer?.previewRows(read.lines, library, into),
+    () => read && library && importer.previewRows(read.lines, library, into),
     [importer, read, library, into],
   );
   const rows = matched?.map((row) =>
@@ -77,7 +68,7 @@ export function useImport(
     rows?.filter((row) => row.canAdd && !unticked.has(row.id)) ?? [];
 
   const add = useAction("Nothing was imported.", async () => {
-    if (!importer || ticked.length === 0) return;
+    if (ticked.length === 0) return;
     const fields = form.submit();
     if (!fields) throw new Refusal("Check the default length.");
     const nowMs = clock.read().wallMs;
@@ -96,8 +87,7 @@ export function useImport(
     "The file could not be read. Save it as CSV, or paste its cells.",
     () =>
       pickFile(async (file) => {
-        const { textOfFile } = await loadImporter();
-        setSource({ text: await textOfFile(file), isFile: true });
+        setSource({ text: await importer.textOfFile(file), isFile: true });
         setChoices({});
         setUnticked(NO_IDS);
         add.dismiss();
@@ -123,15 +113,13 @@ export function useImport(
     change: (change: Choices) => setChoices({ ...choices, ...change }),
     refusal: read?.refusal,
     preview:
-      importer && read && rows && !read.refusal
-        ? { ...read, rows, importer }
-        : undefined,
+      read && rows && !read.refusal ? { ...read, rows, importer } : undefined,
     ticked,
     unticked,
     toggleTick: (id: string) => setUnticked((old) => toggled(old, id)),
     toggleOffer: (id: string) => setAccepted((old) => toggled(old, id)),
     add,
     songs,
-    failure: add.failure ?? choose.failure ?? loadFailure,
+    failure: add.failure ?? choose.failure,
   };
 }

@@ -8,7 +8,7 @@ import { stampsForSave } from "@/lib/records/revision";
 import { clock } from "@/platform/clock";
 import { newId } from "@/platform/ids";
 import { useAction } from "./useAction";
-import type { AddToStore } from "./useImport";
+import type { AddToStore } from "./useAddToLibrary";
 
 /** Creates a song from its title, and adds it to the set. */
 export function useNewSong(title: string, onCreate: AddToStore) {

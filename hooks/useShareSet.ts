@@ -1,8 +1,10 @@
 import type { SetEdits } from "@/lib/input/setEdits";
 import { clock } from "@/platform/clock";
 import { useAction } from "./useAction";
-import { loadImporter } from "./useImporter";
 import { useServices } from "./useServices";
+
+// Loaded on first use, to keep it off the launch path.
+export const loadImporter = () => import("@/jobs/imports");
 
 export function useShareSet(edits: SetEdits) {
   const { database } = useServices();

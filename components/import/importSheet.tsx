@@ -1,94 +1,33 @@
-import { useState } from "react";
-
-import { Button } from "@/components/ui/button";
-import { FailureNotice, QueryFailure } from "@/components/ui/failureNotice";
-import { List } from "@/components/ui/list";
+import { FailureNotice } from "@/components/ui/failureNotice";
 import { Sheet } from "@/components/ui/sheet";
-import { Column } from "@/components/ui/stack";
-import { SwitchRow } from "@/components/ui/switchRow";
-import { useImport, type AddToStore } from "@/hooks/useImport";
+import type { AddToStore } from "@/hooks/useAddToLibrary";
+import { useLoaded } from "@/hooks/useLoaded";
+import { loadImporter } from "@/hooks/useShareSet";
 import type { Destination } from "@/lib/import/preview";
-import { ImportRow } from "./importRow";
-import { ImportSource } from "./importSource";
-import { ImportSummary } from "./importSummary";
-import { ReadingChoices } from "./readingChoices";
 
-const WORDS = {
-  library: { title: "Import", verb: "Add songs" },
-  set: { title: "Paste list", verb: "Add to set" },
+export type ImportSheetProps = {
+  into: Destination;
+  onAdd: AddToStore;
+  onClose(): void;
 };
 
-/** In a longer preview, a problem could be scrolled past. */
-const SHORT_PREVIEW_ROWS = 12;
+const load = () => Promise.all([import("./loadedSheet"), loadImporter()]);
 
-type Props = { into: Destination; onAdd: AddToStore; onClose(): void };
-
-export function ImportSheet({ into, onAdd, onClose }: Props) {
-  const state = useImport(into, onAdd, onClose);
-  const { preview, add, ticked } = state;
-  const [showsOnlyProblems, setShowsOnlyProblems] = useState(false);
-  const rows = preview?.rows ?? [];
-  const problems =
-    preview && rows.length > SHORT_PREVIEW_ROWS
-      ? rows.filter(preview.importer.words.needsALook)
-      : [];
-
+/** The sheet and its reader load on first use. */
+export function ImportSheet(props: ImportSheetProps) {
+  const { loaded, failure } = useLoaded(
+    "The import could not be opened.",
+    load,
+  );
+  if (loaded) {
+    const [{ LoadedSheet }, importer] = loaded;
+    return <LoadedSheet {...props} importer={importer} />;
+  }
   return (
-    <Sheet
-      title={WORDS[into].title}
-      action={
-        <Button
-          label={WORDS[into].verb}
-          disabled={ticked.length === 0 || add.isBusy}
-          onPress={() => add.run()}
-        />
-      }
-      onClose={onClose}
-    >
-      <FailureNotice failure={state.failure} />
-      <QueryFailure query={state.songs} />
-      <List
-        data={showsOnlyProblems && problems.length > 0 ? problems : rows}
-        initialNumToRender={5}
-        ListHeaderComponent={
-          <Column gap={10}>
-            <ImportSource state={state} />
-            {preview && (
-              <ReadingChoices
-                preview={preview}
-                choices={state.choices}
-                onChange={state.change}
-              />
-            )}
-            {preview && (
-              <ImportSummary
-                preview={preview}
-                ticked={ticked}
-                listsProblems={problems.length > 0}
-              />
-            )}
-            {problems.length > 0 && (
-              <SwitchRow
-                label="Only problems"
-                hint="Hides the rows that read cleanly."
-                value={showsOnlyProblems}
-                onChange={setShowsOnlyProblems}
-              />
-            )}
-          </Column>
-        }
-        renderItem={({ item }) =>
-          preview ? (
-            <ImportRow
-              row={item}
-              words={preview.importer.words.rowWords(item, state.defaultSec)}
-              isTicked={item.canAdd && !state.unticked.has(item.id)}
-              onTick={state.toggleTick}
-              onOffer={state.toggleOffer}
-            />
-          ) : null
-        }
-      />
-    </Sheet>
+    failure && (
+      <Sheet title="Import" onClose={props.onClose}>
+        <FailureNotice failure={{ ...failure, dismiss: undefined }} />
+      </Sheet>
+    )
   );
 }

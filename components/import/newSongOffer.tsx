@@ -6,7 +6,7 @@ import { FailureNotice } from "@/components/ui/failureNotice";
 import { DurationField } from "@/components/ui/field";
 import { Text } from "@/components/ui/text";
 import { UNTIMED_SONG } from "@/constants/limits";
-import type { AddToStore } from "@/hooks/useImport";
+import type { AddToStore } from "@/hooks/useAddToLibrary";
 import { useNewSong } from "@/hooks/useNewSong";
 import { songForm } from "@/lib/input/songForm";
 

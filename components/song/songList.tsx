@@ -11,7 +11,7 @@ import { FailureNotice } from "@/components/ui/failureNotice";
 import { QueryList } from "@/components/ui/queryList";
 import { SearchInput } from "@/components/ui/searchInput";
 import { Row } from "@/components/ui/stack";
-import { useAddToLibrary } from "@/hooks/useImport";
+import { useAddToLibrary } from "@/hooks/useAddToLibrary";
 import {
   useDeleteSong,
   useIsLibraryEmpty,
