@@ -24,15 +24,17 @@ export function findHeader(rows: GridRow[]): number {
     if (row.cells.length < 2 || cells.some(isFigure)) return [];
     return { row, index, names: cells.flatMap((cell) => nameOf(cell) ?? []) };
   });
-  const named = wordRows.find(({ names }) => {
-    const meanings = new Set(names.map(({ meaning }) => meaning));
-    // Or "Love Song, The Band" would be one.
-    return meanings.size >= (names.some(({ isExact }) => isExact) ? 2 : 3);
+  const widths = top.map((row) => filledCells(row).length);
+  const firstFull = widths.findIndex((width) => width >= median(widths));
+  const named = wordRows.find(({ names, index }) => {
+    const meanings = new Set(names.map(({ meaning }) => meaning)).size;
+    const exact = names.filter(({ isExact }) => isExact).length;
+    // "Love Song, The Band" is no header, nor is "Time, The Band" below other songs.
+    if (index > firstFull) return meanings >= 2 && exact >= 2;
+    return meanings >= (exact > 0 ? 2 : 3);
   });
   if (named) return named.index;
 
-  const widths = top.map((row) => filledCells(row).length);
-  const firstFull = widths.findIndex((width) => width >= median(widths));
   const first = wordRows.find(({ index }) => index === firstFull);
   const isHeader =
     first &&

@@ -53,8 +53,11 @@ export function indexSongs(songs: SongSummary[]) {
     matcher.add(title, folded(song.artist), song);
   return {
     find: matcher.find,
+    /** From the start of a word: "Nope" is no part of "Gymnopédies". */
     onlyOneHolding(part: string) {
-      const holding = titled.filter(({ title }) => title.includes(part));
+      const holding = titled.filter(({ title }) =>
+        ` ${title}`.includes(` ${part}`),
+      );
       return holding.length === 1 ? holding[0]?.song : undefined;
     },
   };

@@ -113,6 +113,10 @@ test.each([
   expect(read(text)).toEqual([song("Tide", 225)]),
 );
 
+test("songs that sound like column names are no header", () => {
+  expect(read("Love Song,The Band\nTide,Ferry\nTime,The Band")).toHaveLength(3);
+});
+
 test("a bad row gives its line, and blocks no other", () => {
   expect(read('Song,Notes\nTide,"a\nb"\n"Open,\nRoad,\n,x')).toEqual([
     song("Tide", null, { notes: "a\nb" }),
