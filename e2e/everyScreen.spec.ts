@@ -77,7 +77,7 @@ test.describe(() => {
   });
 });
 
-test("the launch loads at most 3 MB of script, and no backup, CSV or network code", async ({
+test("the launch loads at most 3 MB of script, and no backup, export, import or network code", async ({
   app,
   page,
 }) => {
@@ -90,7 +90,12 @@ test("the launch loads at most 3 MB of script, and no backup, CSV or network cod
   const loaded = Buffer.concat(await Promise.all(scripts));
   expect(loaded.length).toBeGreaterThan(1e6);
   expect(loaded.length).toBeLessThanOrEqual(3e6);
-  for (const trace of ["setlist-backup", "escapeFormulae", "AxiosError"]) {
+  for (const trace of [
+    "setlist-backup",
+    "correction_reason",
+    "windows-1251",
+    "AxiosError",
+  ]) {
     expect(loaded.includes(trace), trace).toBe(false);
   }
 });

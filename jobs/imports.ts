@@ -8,6 +8,7 @@ import { sharedSetText } from "@/lib/import/sharedSet";
 import { entryProblem } from "@/lib/input/entryRows";
 import type { SetEdits } from "@/lib/input/setEdits";
 import { dateEcho, timeEcho } from "@/lib/input/setForm";
+import { durationSecOf } from "@/lib/records/entry";
 import { shareFile } from "@/platform/files";
 
 export { additionsOf } from "@/lib/import/additions";
@@ -39,10 +40,9 @@ export async function shareSet(
       timeEcho(eventTime),
       venueName.trim(),
     ],
-    rows.map(({ songId, breakLabel, plannedSec, songSec }) => {
-      const song = songs.get(songId ?? "");
-      const sec = plannedSec ?? songSec ?? 0;
-      return song ? { song, sec } : { breakLabel, sec };
+    rows.map((row) => {
+      const [song, sec] = [songs.get(row.songId ?? ""), durationSecOf(row)];
+      return song ? { song, sec } : { breakLabel: row.breakLabel, sec };
     }),
   );
   const pieces = piecesOf(new TextEncoder().encode(text));

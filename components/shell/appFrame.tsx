@@ -46,7 +46,7 @@ function StageOverRoutes({ children }: { children: ReactNode }) {
   // After Resume, the stage is drawn first.
   const hasRoutes = useDeferredValue(!isPrompting);
   const settings = useSettingsOrDefaults();
-  const colors = useTheme(settings?.theme ?? "system", isOnStage);
+  const colors = useTheme(settings?.theme, isOnStage);
   useStayAwake(settings?.keepAwake ?? false);
   // While the prompt is being read, so that they are ready by Resume.
   useTimeout(isPrompting, PROMPT_HEAD_START_MS, () =>

@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BottomTabBar, Tabs } from "expo-router/js-tabs";
 import ChartBar from "lucide-react-native/icons/chart-bar";
@@ -31,10 +32,10 @@ export function TabNavigator() {
         screenLayout={screenLayout}
         safeAreaInsets={{ left: 0, right: 0 }}
         tabBar={(props) => (
-          <>
+          <View role="navigation">
             {isAway && <BackToStage />}
             <BottomTabBar {...props} />
-          </>
+          </View>
         )}
         screenOptions={{
           headerShown: false,

@@ -15,6 +15,9 @@ const variants = StyleSheet.create({
   smallMono: { fontFamily: FONTS.mono, fontSize: 13 },
 });
 
+/** In a browser, an unbroken word would otherwise widen its row. */
+const SHRINKS = { minWidth: 0, maxWidth: "100%" } as const;
+
 type Props = TextProps & { variant?: keyof typeof variants; tone?: ColorName };
 
 export function Text({
@@ -26,7 +29,7 @@ export function Text({
   const color = useColors()[tone];
   return (
     <NativeText
-      style={[variants[variant], { color, maxWidth: "100%" }, style]}
+      style={[variants[variant], SHRINKS, { color }, style]}
       {...props}
     />
   );
