@@ -27,7 +27,9 @@ export function createCallWatch(wakeAfter: WakeAfter, onChange: () => void) {
   }
 
   async function answerOf<T>(call: Promise<T>): Promise<T> {
-    const cancelWake = wakeAfter(PATIENCE_MS, () => setOverdue(true));
+    const cancelWake = wakeAfter(PATIENCE_MS, () =>
+      setOverdue(giveUp !== null),
+    );
     try {
       return await new Promise<T>((resolve, reject) => {
         giveUp = () => reject(new Error("The storage did not answer."));

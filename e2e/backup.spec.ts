@@ -214,7 +214,7 @@ function commitIsSent() {
   return new Promise((resolve) => {
     Worker.prototype.postMessage = function (message) {
       post.call(this, message);
-      if (message.data.source === "COMMIT") resolve();
+      if (message.data.source?.endsWith("COMMIT")) resolve();
     };
   });
 }

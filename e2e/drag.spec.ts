@@ -71,8 +71,11 @@ for (const handName of ["touch", "mouse"]) {
     });
 
     test("in 11 entries scrolled to the end, 9 goes to 8", async ({ app }) => {
+      // Tall enough for the last entries to show above the gig's details.
+      await app.page.setViewportSize({ width: 390, height: 1100 });
       const list = await editSet(app, handName, 11);
       await list.scrollTo(9999);
+      expect(await list.rest()).toBeGreaterThan(400);
       await list.drag(9, 10);
       await list.drag(8, 7);
     });

@@ -92,7 +92,7 @@ test("the launch loads at most 3 MB of script, and no backup, export, import or 
   expect(loaded.length).toBeLessThanOrEqual(3e6);
   for (const trace of [
     "setlist-backup",
-    "correction_reason",
+    "escapeFormulae",
     "windows-1251",
     "AxiosError",
   ]) {

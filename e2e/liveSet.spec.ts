@@ -133,6 +133,7 @@ test("a pedal is tried in Settings, and then runs the set", async ({
   await stomp("ArrowDown", "stage-title", "Song 2");
   await stomp("ArrowLeft", "stage-title", "Song 1");
   await app.tap("Pause");
+  await expect(app.id("stage-status")).toHaveText("PAUSED");
   await stomp("PageDown", "stage-status", "");
 
   await app.button("Abort").press("Enter");

@@ -15,7 +15,7 @@ import type { AddToStore } from "./useAddToLibrary";
 import { useForm } from "./useForm";
 import { useQuery } from "./useQuery";
 
-export type Importer = typeof import("@/jobs/imports");
+export type Importer = typeof import("@/jobs/textFiles");
 export type ImportState = ReturnType<typeof useImport>;
 export type Preview = NonNullable<ImportState["preview"]>;
 

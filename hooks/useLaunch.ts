@@ -40,7 +40,9 @@ export function useLaunch() {
   useEffect(() => {
     let isCurrent = true;
     const cancelWake = clock.wakeAfter(LAUNCH_PATIENCE_MS, () =>
-      setResult({ status: "unanswered" }),
+      setResult((last) =>
+        last.status === "opening" ? { status: "unanswered" } : last,
+      ),
     );
     const launching = launch(services).then((answer) => {
       cancelWake();

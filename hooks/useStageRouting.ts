@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { router, usePathname } from "expo-router";
+import { router, useGlobalSearchParams, usePathname } from "expo-router";
 
 import { useServices } from "./useServices";
 import { useIsPerforming, useStageState } from "./useStage";
@@ -10,6 +10,7 @@ const SUMMARY = "/history/performance";
 export function useStageRouting() {
   const { stage } = useServices();
   const pathname = usePathname();
+  const { id } = useGlobalSearchParams();
   const isOnStage = useStageState((state) => state.isOnStage);
   const isPerforming = useIsPerforming();
   const endedId = useStageState((state) => state.endedId);
@@ -22,8 +23,7 @@ export function useStageRouting() {
       // After standing by, back to where that was chosen.
       if (!isPerforming && router.canGoBack()) router.back();
       else router.dismissTo("/sets");
-    } else if (pathname === SUMMARY) {
-      router.setParams({ id: endedId });
+    } else if (pathname === SUMMARY && id === endedId) {
       stage.forgetEnded();
     } else {
       // From the restore prompt, there is no route of the stage's to dismiss.
@@ -32,5 +32,5 @@ export function useStageRouting() {
         { withAnchor: true },
       );
     }
-  }, [stage, pathname, isOnStage, isPerforming, endedId]);
+  }, [stage, pathname, id, isOnStage, isPerforming, endedId]);
 }

@@ -35,7 +35,7 @@ export function EntryResult({ entry }: { entry: ReviewedEntry }) {
             </Text>
           )}
         </Row>
-        <Row wraps align="baseline" gap={0} style={styles.times}>
+        <Row wraps align="baseline" style={styles.times}>
           <Time label="Planned" sec={plannedSec} />
           <Time label="Actual" sec={actualSec} testID="entry-actual" />
           {correctedAt !== null && (
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   row: { paddingBottom: 6, borderBottomWidth: 1 },
   number: { minWidth: 18, textAlign: "right" },
   title: { flex: 1 },
-  times: { columnGap: 10 },
+  times: { rowGap: 0 },
   label: { fontSize: 12 },
   outcome: { flexGrow: 1, fontSize: 12, textAlign: "right" },
 });

@@ -1,8 +1,8 @@
 import { FailureNotice } from "@/components/ui/failureNotice";
 import { Sheet } from "@/components/ui/sheet";
+import { loadTextFiles } from "@/hooks/loadTextFiles";
 import type { AddToStore } from "@/hooks/useAddToLibrary";
 import { useLoaded } from "@/hooks/useLoaded";
-import { loadImporter } from "@/hooks/useShareSet";
 import type { Destination } from "@/lib/import/preview";
 
 export type ImportSheetProps = {
@@ -11,7 +11,7 @@ export type ImportSheetProps = {
   onClose(): void;
 };
 
-const load = () => Promise.all([import("./loadedSheet"), loadImporter()]);
+const load = () => Promise.all([import("./loadedSheet"), loadTextFiles()]);
 
 /** The sheet and its reader load on first use. */
 export function ImportSheet(props: ImportSheetProps) {

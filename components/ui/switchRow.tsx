@@ -26,7 +26,8 @@ export function SwitchRow({ label, hint, value, onChange }: Props) {
       style={({ pressed, hovered }) => [
         styles.row,
         {
-          opacity: pressed ? 0.6 : hovered ? 0.85 : 1,
+          opacity: pressed ? 0.6 : 1,
+          backgroundColor: hovered ? colors.muted : undefined,
           outlineColor: colors.link,
         },
       ]}
@@ -56,6 +57,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 12,
+    marginHorizontal: -8,
+    paddingHorizontal: 8,
+    borderRadius: RADII.medium,
   },
   track: { width: 52, padding: 3, borderRadius: RADII.pill },
   thumb: { width: 26, height: 26, borderRadius: RADII.pill },

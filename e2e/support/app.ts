@@ -36,7 +36,9 @@ export class App {
   /** Waits, as a person would, before touching the same spot again. */
   async click(target) {
     await target.hover();
-    const { x, y, width, height } = await target.boundingBox();
+    const { x, y, width, height } = await target.evaluate((element) =>
+      element.getBoundingClientRect().toJSON(),
+    );
     const [spot, last] = [{ x: x + width / 2, y: y + height / 2 }, this.spot];
     if (last && Math.hypot(spot.x - last.x, spot.y - last.y) < 80) {
       await sleep(last.at + 400 - performance.now());
@@ -169,6 +171,7 @@ export class App {
     await expect(
       this.id("stage").locator("[aria-disabled=true]").first(),
     ).toBeVisible();
+    await expect.poll(() => this.page.evaluate("writes.pending")).toBe(0);
   }
 
   async holdAbort() {

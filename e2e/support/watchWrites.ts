@@ -2,13 +2,15 @@
 export function watchWrites() {
   const writes = (window.writes = { commits: 0, pending: 0 });
   const post = Worker.prototype.postMessage;
+  // The real one, though the test may stop the clock.
+  const defer = setTimeout.bind(window);
   const watched = new WeakSet();
   Worker.prototype.postMessage = function (message) {
     if (!watched.has(this)) {
       writes.pending = 0;
       // A timer, so that the next call of a transaction is counted first.
       this.addEventListener("message", () =>
-        setTimeout(() => (writes.pending -= 1)),
+        defer(() => (writes.pending -= 1)),
       );
       watched.add(this);
     }

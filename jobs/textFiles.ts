@@ -1,4 +1,4 @@
-// All that importing and sharing a set need, in one module that loads on first use.
+// Importing, exporting and sharing a set, in one module that loads on first use.
 import type { Database } from "@/db/database";
 import { getSongSummaries } from "@/db/songs";
 import { indexById } from "@/lib/collections";
@@ -18,6 +18,8 @@ export { indexSongs, previewRows } from "@/lib/import/preview";
 export * as words from "@/lib/import/previewWords";
 export { readText } from "@/lib/import/read";
 export { textOfFile } from "@/lib/import/source";
+// Metro loads at launch whatever two lazy modules share, as these do papaparse.
+export { shareExport } from "./exports";
 
 /** Shares the set as the editor shows it, saved or not. */
 export async function shareSet(
