@@ -8,5 +8,7 @@ import "@/platform/navigationBar";
 import { registerRootComponent } from "expo";
 
 import { App } from "@/components/shell/app";
+import { launchEarly } from "@/hooks/useLaunch";
 
+launchEarly();
 registerRootComponent(App);

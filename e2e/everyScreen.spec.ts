@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import AxeBuilder from "@axe-core/playwright";
 
 import { expect, test } from "./support/fixtures";
+import { damage } from "./support/screens";
 import { tour } from "./support/tour";
 
 /** Runs in the page: names the visible controls that are too small for a thumb. */
@@ -31,7 +32,7 @@ for (const [colorScheme, viewport] of ["light", "dark"].flatMap((scheme) =>
       page,
     }) => {
       test.slow();
-      await tour(app, async (screen) => {
+      async function check(screen) {
         const { violations } = await new AxeBuilder({ page }).analyze();
         const faults = violations.map(
           ({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`,
@@ -44,7 +45,10 @@ for (const [colorScheme, viewport] of ["light", "dark"].flatMap((scheme) =>
             path: `build/screens/${colorScheme}-${viewport.width}-${screen}.png`,
           });
         }
-      });
+      }
+      await tour(app, check);
+      await damage(app);
+      await check("damaged-data");
     });
   });
 }
@@ -116,4 +120,19 @@ test("the prompt comes up without the router, Reanimated, gestures or zod", asyn
   const loaded = Buffer.concat(await Promise.all(scripts));
   expect(loaded.length).toBeGreaterThan(5e5);
   expect(loaded.length).toBeLessThanOrEqual(1.25e6);
+});
+
+test("the app's own typefaces load, and other scripts fall back to a sans-serif", async ({
+  app,
+  page,
+}) => {
+  await app.seed([{ title: "夜の港" }]);
+  await app.open();
+  await expect(app.text("夜の港")).toHaveCSS(
+    "font-family",
+    /^DMSans-SemiBold.*sans-serif$/,
+  );
+  expect(
+    await page.evaluate("[...document.fonts].map((font) => font.status)"),
+  ).toEqual(Array(3).fill("loaded"));
 });

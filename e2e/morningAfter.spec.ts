@@ -1,6 +1,6 @@
 import { Generator } from "@/test/generate";
 import { expect, test } from "./support/fixtures";
-import { SCREENS } from "./support/screens";
+import { SCREENS, withForgottenTap } from "./support/screens";
 
 async function play(app, sec, name = "Complete entry") {
   await app.pass(sec);
@@ -202,7 +202,7 @@ test.describe("at 320 wide", () => {
     payload.songs.forEach((song) =>
       Object.assign(song, { tags: ["m".repeat(200)], key: "K".repeat(200) }),
     );
-    await app.seedRecords(payload);
+    await app.seedRecords(withForgottenTap(payload));
     for (const [name, reach] of Object.entries(SCREENS)) {
       if (/preview|replace|restored/.test(name)) continue;
       await reach(app);

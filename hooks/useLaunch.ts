@@ -16,44 +16,57 @@ export type LaunchResult =
   | { status: "opening" | "ready" | "unanswered" }
   | { status: "failed"; error: unknown };
 
-const newServices = (): Services => ({
-  database,
-  stage: createStageStore(database, clock, hapticTap),
-});
+type Launch = { services: Services; answer: Promise<LaunchResult> };
 
-async function launch({ stage }: Services): Promise<LaunchResult> {
-  // A gig matters more than its typeface.
-  const fonts = loadFonts().catch(() => {});
-  const result = await stage.restore().then(
+async function restore({ stage }: Services): Promise<LaunchResult> {
+  const restoring = stage.restore().then(
     () => ({ status: "ready" }) as const,
     (error) => ({ status: "failed", error }) as const,
   );
-  await fonts;
-  return result;
+  // A gig matters more than its typeface.
+  await loadFonts().catch(() => {});
+  return restoring;
+}
+
+function launch(): Launch {
+  const services = {
+    database,
+    stage: createStageStore(database, clock, hapticTap),
+  };
+  return { services, answer: restore(services) };
+}
+
+let early: Launch | undefined;
+
+/** Lets the database be read while React starts. */
+export function launchEarly() {
+  early = launch();
 }
 
 /** Opens the database and brings back any running performance. */
 export function useLaunch() {
-  const [services, setServices] = useState(newServices);
+  const [{ services, answer }, setLaunch] = useState(() => early ?? launch());
   const [result, setResult] = useState<LaunchResult>({ status: "opening" });
 
   useEffect(() => {
+    // A later mount launches anew.
+    early = undefined;
     let isCurrent = true;
     const cancelWake = clock.wakeAfter(LAUNCH_PATIENCE_MS, () =>
       setResult((last) =>
         last.status === "opening" ? { status: "unanswered" } : last,
       ),
     );
-    const launching = launch(services).then((answer) => {
+    const launching = answer.then((outcome) => {
       cancelWake();
-      if (isCurrent) setResult(answer);
+      if (isCurrent) setResult(outcome);
     });
     return () => {
       isCurrent = false;
       cancelWake();
       void launching.then(services.stage.close);
     };
-  }, [services]);
+  }, [services, answer]);
 
   useEffect(() => {
     if (result.status !== "opening") hideSplash();
@@ -67,7 +80,7 @@ export function useLaunch() {
   function relaunch() {
     if (result.status === "unanswered") database.interrupt();
     setResult({ status: "opening" });
-    setServices(newServices());
+    setLaunch(launch());
   }
 
   return { result, services, relaunch };

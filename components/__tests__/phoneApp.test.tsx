@@ -18,6 +18,7 @@ import {
 } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
 import { openDatabaseAsync } from "expo-sqlite";
+import { Picker } from "@react-native-picker/picker";
 
 import { AppFrame } from "@/components/shell/appFrame";
 import { database } from "@/db/open";
@@ -334,4 +335,25 @@ test("a pedal completes and undoes, counts once when held, and keeps the focus",
   await press("Close");
   expect(shown("stage-title")).toHaveTextContent("Song 1");
   expect(keyModule.startListening).toHaveBeenCalledTimes(1);
+});
+
+test("a pasted list is imported", async () => {
+  await launch("/");
+  await press("Import");
+  fireEvent.changeText(
+    screen.getByLabelText("Paste a list"),
+    "1. Low Tide - Ferry 3:50",
+  );
+  await pass(1000);
+  await press("Add songs");
+  expect(
+    device.raw.prepare("SELECT title, targetSec FROM songs").raw().all().join(),
+  ).toBe("Low Tide,230");
+});
+
+test("a key is picked at the end of its field", async () => {
+  await launch("/song");
+  if (Platform.OS === "ios") await press("Pick a key");
+  fireEvent(screen.UNSAFE_getByType(Picker), "valueChange", "F#m");
+  expect(screen.getByLabelText("Key").props.value).toBe("F#m");
 });

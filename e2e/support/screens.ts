@@ -4,11 +4,41 @@ import { Generator } from "@/test/generate";
 import { expect } from "./expect";
 
 /** Few words and fewer keys, so titles repeat and keys are shared. */
-export const records = (seed = 7) =>
-  new Generator(seed, Date.now()).payload(
-    { songs: 60, sets: 14, performances: 120 },
-    { setLength: 14 },
+export function records(seed = 7) {
+  const size = { songs: 60, sets: 14, performances: 120 };
+  return withForgottenTap(
+    new Generator(seed, Date.now()).payload(size, { setLength: 14 }),
   );
+}
+
+/** Corrects the newest performance's first two entries so that Split is offered. */
+export function withForgottenTap(payload) {
+  const corrections = [2000, 1].map((newSec, position) => {
+    const { id, performanceId, actualSec } = payload.perfEntries[position];
+    const at = new Date().toISOString();
+    return {
+      id: `${id}!`,
+      performanceId,
+      perfEntryId: id,
+      oldSec: actualSec,
+      newSec,
+      reason: "As tapped",
+      at,
+    };
+  });
+  return { ...payload, corrections: [...payload.corrections, ...corrections] };
+}
+
+/** Leaves a running performance whose trail does not replay. */
+export async function damage(app) {
+  await app.rows(
+    "UPDATE performances SET status = 'aborted', endedAt = startedAt WHERE status = 'running'",
+  );
+  await app.rows(`INSERT INTO performances (id, setName, startedAt, status, plannedTotalSec)
+    VALUES (hex(randomblob(8)), 'Damaged', '2027-01-01', 'running', 1)`);
+  await app.open();
+  await expect(app.button("Start afresh")).toBeVisible();
+}
 
 async function launch(app, path) {
   await app.open(path);
@@ -58,6 +88,10 @@ export const SCREENS = {
     (app) => app.fill({ Name: "A changed name" }),
     "Cancel",
   ),
+  "sets with a draft": then("discard a set", async (app) => {
+    await expect.poll(() => app.page.evaluate("writes.pending")).toBe(0);
+    await app.open("/sets");
+  }),
   "song picker": then("set editor", "Add song"),
   "create a song": then("song picker", (app) =>
     app.fill({ Search: `Unheard of ${Date.now()}` }),
@@ -73,6 +107,7 @@ export const SCREENS = {
   correction: then("which entry", row("correction-entry"), (app) =>
     app.fill({ "New duration": "3:00", Reason: "Late tap" }),
   ),
+  split: then("performance", first("Split")),
   stats: at("/stats"),
   settings: at("/settings"),
   preview: then("settings", async (app) => {
@@ -102,9 +137,12 @@ export const SCREENS = {
   "add a song": then("stage", "Running order", "Add song", (app) =>
     app.fill({ Search: "river" }),
   ),
+  encore: then("end of the set", "Encore"),
   "away from the stage": then("stage", "Leave stage"),
   "restore prompt": then("stage", async (app) => {
     await expect(app.id("stage-title")).toBeVisible();
     await app.open();
   }),
+  "damaged data": damage,
+  "start afresh": then("damaged data", "Start afresh"),
 };

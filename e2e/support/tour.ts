@@ -1,6 +1,7 @@
 import { backupText } from "@/test/backupFiles";
 import { Generator } from "@/test/generate";
 import { expect } from "./expect";
+import { withForgottenTap } from "./screens";
 
 /** Walks every screen and question, and calls `visit` with a name at each. */
 export async function tour(app, visit) {
@@ -37,7 +38,9 @@ export async function tour(app, visit) {
   }
 
   const size = { songs: 30, sets: 4, performances: 90 };
-  const payload = new Generator(4, Date.now()).payload(size, { setLength: 14 });
+  const payload = withForgottenTap(
+    new Generator(4, Date.now()).payload(size, { setLength: 14 }),
+  );
   await app.tab("Settings");
   await app.pickBackup(backupText(payload));
   await at("preview", app.id("preview-new"));
@@ -63,7 +66,9 @@ export async function tour(app, visit) {
   await at("history", app.id("history-row"));
   await app.click(app.id("history-row").first());
   await at("performance", app.id("performance-entry"));
-  await app.press("Add correction");
+  await app.press("Split");
+  await at("split", app.field("Reason"));
+  await app.press("Cancel", "Add correction");
   await at("correction-entries", app.id("correction-entry"));
   await app.click(app.id("correction-entry").first());
   await at("correction", app.field("Reason"));
