@@ -16,7 +16,7 @@ const schemaOf = (raw) =>
     raw.prepare("SELECT sql FROM sqlite_master ORDER BY name").all(),
   );
 
-test.each(["1.0.0"])("what %s stored opens whole", async (release) => {
+test.each(["1.0.0", "1.1.0"])("what %s stored opens whole", async (release) => {
   const text = readFileSync(`test/released/${release}.json`, "utf8");
   const stored = JSON.parse(text).payload;
   expect(
