@@ -1,5 +1,5 @@
 import { addCorrection } from "@/db/history";
-import { deleteAllRecords, getPayload, putPayload } from "@/db/payload";
+import { getPayload, putPayload } from "@/db/payload";
 import { getUsualLengths } from "@/db/plays";
 import { saveSong } from "@/db/songs";
 import { Phone } from "@/test/phone";
@@ -60,7 +60,7 @@ test("plays follow a song's id, and without one its exact title", async () => {
   await phone.database.write(async (sql) => {
     const payload = await getPayload(sql);
     payload.perfEntries.forEach((entry) => (entry.songId = null));
-    await deleteAllRecords(sql);
+    await sql.execAsync("DELETE FROM performances");
     await putPayload(sql, payload);
   });
   expect(await usualSec()).toEqual([undefined, 210, undefined]);

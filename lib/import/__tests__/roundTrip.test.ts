@@ -60,7 +60,7 @@ test("the songs CSV reads back whole, and a second time adds nothing", () => {
   });
   fc.assert(
     fc.property(fc.array(song, { maxLength: 6 }), (songs) => {
-      const csv = csvWriter.songs(songs);
+      const csv = [...csvWriter.songs(songs)].join("");
       expect(
         readText(csv).lines.map((line) => ({
           ...line.song,
