@@ -40,6 +40,7 @@ function stateOfApp() {
     url: location.href,
     commits: window.writes.commits,
     isBusy:
+      !document.querySelector("main") ||
       window.writes.pending > 0 ||
       !!document.querySelector("[role=progressbar]"),
     text: isTimed
