@@ -2,8 +2,11 @@ import { addCorrection } from "@/db/history";
 import { getPayload, putPayload } from "@/db/payload";
 import { getUsualLengths } from "@/db/plays";
 import { saveSong } from "@/db/songs";
+import { usualLength } from "@/lib/usualLength";
+import { Generator } from "@/test/generate";
 import { Phone } from "@/test/phone";
 import { NOW, saveFriday, songDraft } from "@/test/records";
+import { openTestDatabase } from "@/test/sqlite";
 
 /** Each is the seconds that Song 1 took in one gig, and the tap that ended it. */
 async function afterGigs(plays) {
@@ -66,6 +69,38 @@ test("plays follow a song's id, and without one its exact title", async () => {
   expect(await usualSec()).toEqual([undefined, 210, undefined]);
 });
 
+test.each([20, 200])(
+  "after %i gigs, the plays that count are the newest",
+  async (performances) => {
+    const payload = new Generator(7, NOW).payload({
+      songs: 40,
+      sets: 4,
+      performances,
+    });
+    payload.corrections = [];
+    const { database, connection } = await openTestDatabase();
+    await database.write((sql) => putPayload(sql, payload));
+    const startOf = new Map(
+      payload.performances.map((gig) => [gig.id, Date.parse(gig.startedAt)]),
+    );
+    const newestFirst = payload.perfEntries
+      .filter(({ outcome }) => outcome === "completed")
+      .sort(
+        (a, b) =>
+          startOf.get(b.performanceId) - startOf.get(a.performanceId) ||
+          b.playedOrder - a.playedOrder,
+      );
+    const ids = payload.songs.map(({ id }) => id);
+    const found = await getUsualLengths(connection, JSON.stringify(ids));
+    expect(found.size).toBeGreaterThan(20);
+    for (const id of ids) {
+      const plays = newestFirst.filter(({ songId }) => songId === id);
+      const newest = plays.slice(0, 8).map(({ actualSec }) => actualSec);
+      expect(found.get(id) ?? null).toEqual(usualLength(newest) ?? null);
+    }
+  },
+);
+
 test("plays are found by their index, whatever the size of the history", async () => {
   const { connection, raw } = await afterGigs([]);
   let source;
@@ -74,7 +109,10 @@ test("plays are found by their index, whatever the size of the history", async (
     "[]",
   );
   const plan = raw.prepare(`EXPLAIN QUERY PLAN ${source}`).all("[]");
-  expect(plan.map(({ detail }) => detail).join("\n")).toMatch(
-    /SEARCH perfEntries USING.*INDEX playsBySong/,
+  const steps = plan.map(({ detail }) => detail).join("\n");
+  expect(steps).not.toMatch(/SCAN perfEntries/);
+  // For a song with many plays, it stops at the eighth newest.
+  expect(steps).toMatch(
+    /INDEX performancesByStart\n.*playsBySong.*performanceId=\?.*\n.*LAST TERM OF ORDER BY/,
   );
 });
