@@ -13,8 +13,8 @@ type Job<T> = (sql: Sql) => Promise<T>;
 
 type Options = {
   connect(): Promise<Connection>;
-  /** Readies each new connection. */
-  prepare: Job<void>;
+  /** Readies each new connection to read tables, and says how to finish that. */
+  prepare: Job<() => Promise<void>>;
   wakeAfter: WakeAfter;
 };
 
@@ -52,13 +52,21 @@ export function createDatabase({ connect, prepare, wakeAfter }: Options) {
   const damaged = createSignal<[DamagedData]>();
   const calls = createCallWatch(wakeAfter, overdue.emit);
   let connection: Connection | null = null;
+  let finishPreparing: (() => Promise<void>) | null = null;
   let queue: Promise<unknown> = Promise.resolve();
 
-  async function connected(): Promise<Connection> {
+  async function opened(): Promise<Connection> {
     if (connection) return connection;
     connection = calls.watched(await calls.answerOf(connect()));
-    await prepare(connection);
+    finishPreparing = await prepare(connection);
     return connection;
+  }
+
+  async function connected(): Promise<Connection> {
+    const sql = await opened();
+    await finishPreparing?.();
+    finishPreparing = null;
+    return sql;
   }
 
   /** Closing also rolls back whatever was left unfinished. */
@@ -119,6 +127,9 @@ export function createDatabase({ connect, prepare, wakeAfter }: Options) {
   return {
     /** No write runs during the job, so its queries see one snapshot. */
     read: <T>(job: Job<T>) => transact(job, { isQuiet: true }),
+
+    /** A read that uses no view, and so need not wait for them at launch. */
+    readTables: <T>(job: Job<T>) => enqueue(async () => job(await opened())),
 
     /** If it rejects, nothing was written, unless with `UnknownOutcome`. */
     write: <T>(job: Job<T>, options: WriteOptions = {}) =>

@@ -20,12 +20,13 @@ export const database = createDatabase({
     return openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
   },
   async prepare(sql) {
-    await prepareConnection(sql, {
+    const finish = await prepareConnection(sql, {
       journalMode: JOURNAL_MODE,
       hasHadData: async () =>
         !isStartingAfresh && (await safetyFolder.list()).length > 0,
     });
     isStartingAfresh = false;
+    return finish;
   },
 });
 

@@ -10,7 +10,20 @@ type Options = {
   hasHadData?(): Promise<boolean>;
 };
 
-/** Sets up a freshly opened connection, and brings its schema up to date. */
+// Without fullfsync, iOS leaves a commit in the drive's own cache.
+// The large cache keeps a big restore's time in step with its size.
+const pragmasFor = (journalMode: Options["journalMode"]) => `
+  PRAGMA journal_mode = ${journalMode};
+  PRAGMA synchronous = FULL;
+  PRAGMA fullfsync = ON;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -131072;
+`;
+
+/**
+ * Brings a freshly opened connection's schema up to date, which is enough to
+ * read its tables. Resolves to the step that readies it for all other work.
+ */
 export async function prepareConnection(sql: Sql, options: Options) {
   // Read first: even a change of journal mode would write to the file.
   const row = await sql.getFirstAsync<{ user_version: number }>(
@@ -25,17 +38,14 @@ export async function prepareConnection(sql: Sql, options: Options) {
   }
   if (version === 0 && (await options.hasHadData?.())) throw new MissingData();
 
-  // Without fullfsync, iOS leaves a commit in the drive's own cache.
-  // The large cache keeps a big restore's time in step with its size.
-  await sql.execAsync(`
-    PRAGMA journal_mode = ${options.journalMode};
-    PRAGMA synchronous = FULL;
-    PRAGMA fullfsync = ON;
-    PRAGMA temp_store = MEMORY;
-    PRAGMA cache_size = -131072;
-  `);
-  const isOutdated = version < SCHEMA_VERSION;
-  if (isOutdated) await migrate(sql, version);
-  await sql.execAsync(`PRAGMA foreign_keys = ON; ${VIEWS} ${TOTALS}`);
-  if (isOutdated && version > 0) await rebuildTotals(sql);
+  const pragmas = pragmasFor(options.journalMode);
+  const finish = () =>
+    sql.execAsync(`${pragmas} PRAGMA foreign_keys = ON; ${VIEWS} ${TOTALS}`);
+  if (version < SCHEMA_VERSION) {
+    await sql.execAsync(pragmas);
+    await migrate(sql, version);
+    await finish();
+    if (version > 0) await rebuildTotals(sql);
+  }
+  return finish;
 }

@@ -20,7 +20,7 @@ import { newId } from "@/platform/ids";
 
 /** The running performance, and the last time that it is known to have seen. */
 export function loadRunning(database: Database) {
-  return database.read(async (sql) => {
+  return database.readTables(async (sql) => {
     const id = await findRunningId(sql);
     if (id === null) return null;
     const trail = await getReplayedTrail(sql, id);
