@@ -120,6 +120,13 @@ test("the prompt comes up without the router, Reanimated, gestures or zod", asyn
   const loaded = Buffer.concat(await Promise.all(scripts));
   expect(loaded.length).toBeGreaterThan(5e5);
   expect(loaded.length).toBeLessThanOrEqual(1.25e6);
+  const compiledAhead = Buffer.concat(
+    (await Promise.all(scripts)).filter((script) =>
+      script.includes("//# allFunctionsCalledOnLoad"),
+    ),
+  );
+  expect(compiledAhead.includes("restore-prompt")).toBe(true);
+  expect(compiledAhead.length).toBeLessThanOrEqual(6e5);
 });
 
 test("the app's own typefaces load, and other scripts fall back to a sans-serif", async ({

@@ -1,5 +1,8 @@
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { createHash } from "node:crypto";
+import { readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+
+import { splitEntry } from "./splitEntry.mjs";
 
 /**
  * Runs in the page, ahead of its scripts. SQLite is compiled and the database
@@ -32,6 +35,28 @@ function warmDatabase(workerPath) {
 }
 
 /**
+ * Replaces the entry script with its parts, and returns the tags that run them.
+ * @param {string} folder
+ * @param {string} entryPath
+ */
+function replaceEntry(folder, entryPath) {
+  const entry = join(folder, entryPath);
+  const { scripts, start } = splitEntry(readFileSync(entry, "utf8"));
+  rmSync(entry);
+  const tags = Object.entries(scripts).map(([name, code]) => {
+    const hash = createHash("md5").update(code).digest("hex");
+    const path = entryPath.replace(/[^/]+$/, `${name}-${hash}.js`);
+    writeFileSync(join(folder, path), code);
+    return scriptTag(path);
+  });
+  // A module, so that it waits its turn after those.
+  return [...tags, `<script type="module">${start}</script>`];
+}
+
+/** @param {string} path */
+const scriptTag = (path) => `<script src="${path}" defer></script>`;
+
+/**
  * Rewrites the exported page so that nothing stands before the restore prompt.
  * Expo's own runs every shared module first, and leaves SQLite's worker and the
  * fonts until the app asks for them.
@@ -47,9 +72,6 @@ export function putLaunchFirst(folder) {
     if (!path) throw new Error(`The export has no script named ${name}.`);
     return path;
   }
-  /** @param {string} name */
-  const scriptTag = (name) =>
-    `<script src="${scriptPath(name)}" defer></script>`;
 
   const head = [
     `<script>(${warmDatabase})("${scriptPath("worker")}")</script>`,
@@ -60,11 +82,14 @@ export function putLaunchFirst(folder) {
         (path) => `<link rel="preload" href="${path}" as="font" crossorigin>`,
       ),
   ];
-  const scripts = ["__expo-metro-runtime", "index"];
+  const scripts = [
+    scriptTag(scriptPath("__expo-metro-runtime")),
+    ...replaceEntry(folder, scriptPath("index")),
+  ];
 
   const page = join(folder, "index.html");
   const html = readFileSync(page, "utf8")
-    .replace(/(<script src=[^>]*><\/script>)+/, scripts.map(scriptTag).join(""))
+    .replace(/(<script src=[^>]*><\/script>)+/, scripts.join(""))
     .replace("<title>", `${head.join("")}<title>`);
   writeFileSync(page, html);
 }
