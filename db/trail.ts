@@ -11,7 +11,7 @@ import { replay } from "@/lib/timer/fold";
 import { hasEnded, resultsOf } from "@/lib/timer/state";
 import type { Change } from "@/lib/timer/taps";
 import type { SavedCheckpoint } from "@/lib/timer/timeline";
-import type { Sql } from "./database";
+import type { Sql, SqlValue } from "./database";
 import { insertRows } from "./rows";
 import { statement, type Statement } from "./statement";
 
@@ -23,35 +23,56 @@ export async function findRunningId(sql: Sql): Promise<string | null> {
   return row?.id ?? null;
 }
 
-function getEvents(sql: Sql, performanceId: string) {
-  return sql.getAllAsync<PerfEvent>(
-    "SELECT * FROM events WHERE performanceId = ? ORDER BY seq",
-    [performanceId],
-  );
+/** A performance's rows of a table, as a JSON list. */
+function listOf(table: string, columns: string, order: string) {
+  const pairs = columns.split(/\s+/).map((name) => `'${name}', ${name}`);
+  return `(SELECT json_group_array(json_object(${pairs.join()})) FROM (
+    SELECT * FROM ${table} WHERE performanceId = performances.id ORDER BY ${order}))`;
 }
 
-export async function getTrail(sql: Sql, id: string): Promise<Trail | null> {
-  const performance = await sql.getFirstAsync<Performance>(
-    "SELECT * FROM performances WHERE id = ?",
-    [id],
+const ENTRY_COLUMNS = `id performanceId position kind songId title cue key bpm
+  plannedSec actualSec outcome playedOrder`;
+const EVENT_COLUMNS = `id performanceId seq type entryPosition targetPosition
+  at monoMs`;
+
+/** In one query: each takes several trips to SQLite, and the prompt waits. */
+async function findTrail(sql: Sql, condition: string, params: SqlValue[]) {
+  const row = await sql.getFirstAsync<
+    Performance & { entries: string; events: string }
+  >(
+    `SELECT *, ${listOf("perfEntries", ENTRY_COLUMNS, "position")} AS entries,
+       ${listOf("events", EVENT_COLUMNS, "seq")} AS events
+     FROM performances WHERE ${condition}`,
+    params,
   );
-  if (!performance) return null;
-  const entries = await sql.getAllAsync<PerfEntry>(
-    "SELECT * FROM perfEntries WHERE performanceId = ? ORDER BY position",
-    [id],
-  );
-  return { performance, entries, events: await getEvents(sql, id) };
+  if (!row) return null;
+  const { entries, events, ...performance } = row;
+  return {
+    performance,
+    entries: JSON.parse(entries) as PerfEntry[],
+    events: JSON.parse(events) as PerfEvent[],
+  };
 }
+
+export const getTrail = (sql: Sql, id: string) =>
+  findTrail(sql, "id = ?", [id]);
 
 /** With the state that it folds to. A trail that does not fold is damage. */
-export async function getReplayedTrail(sql: Sql, id: string) {
-  const trail = await getTrail(sql, id);
+function replayed(trail: Trail | null) {
   try {
     if (!trail?.events.length) throw new Error("A performance has no events.");
     return { ...trail, timer: replay(trail.entries, trail.events) };
   } catch (error) {
     throw new DamagedData(messageOf(error));
   }
+}
+
+export const getReplayedTrail = async (sql: Sql, id: string) =>
+  replayed(await getTrail(sql, id));
+
+export async function getRunningTrail(sql: Sql) {
+  const trail = await findTrail(sql, "status = 'running'", []);
+  return trail && replayed(trail);
 }
 
 /** A backup may list events in any order; the guards take them in one. */

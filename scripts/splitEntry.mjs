@@ -30,7 +30,7 @@ function readModules(script) {
   /** @type {number[]} */
   const startIds = [];
   runInNewContext(script, {
-    /** @type {(factory: Function, id: number, needs: number[]) => void} */
+    /** @type {(factory: Function, id: number, needs: number[]) => unknown} */
     __d: (factory, id, needs) =>
       modules.push({
         id,

@@ -7,6 +7,7 @@ import {
   findRunningId,
   getCheckpoint,
   getReplayedTrail,
+  getRunningTrail,
   insertAddedEntry,
   insertPerformances,
 } from "@/db/trail";
@@ -21,10 +22,9 @@ import { newId } from "@/platform/ids";
 /** The running performance, and the last time that it is known to have seen. */
 export function loadRunning(database: Database) {
   return database.readTables(async (sql) => {
-    const id = await findRunningId(sql);
-    if (id === null) return null;
-    const trail = await getReplayedTrail(sql, id);
-    const saved = (await getCheckpoint(sql, id)) ?? {
+    const trail = await getRunningTrail(sql);
+    if (!trail) return null;
+    const saved = (await getCheckpoint(sql, trail.performance.id)) ?? {
       timeMs: trail.timer.lastEventMs,
       wallMs: Date.parse(trail.events.at(-1)?.at ?? ""),
     };

@@ -33,6 +33,18 @@ test("a database opens durable, and again with all its rows", async () => {
   ).toEqual([SCHEMA_VERSION, 2, 1, "wal"]);
 });
 
+test("tables are read before the views are made, and no write is", async () => {
+  const { database, connection } = await openTestDatabase();
+  await database.whileClosed(async () => {});
+  const sources = [];
+  connection.intercept = (source, work) => (sources.push(source), work());
+  await database.readTables((sql) => sql.getAllAsync("SELECT 1", []));
+  expect(sources.splice(0)).toEqual(["PRAGMA user_version", "SELECT 1"]);
+  await database.writeAtOnce([], {});
+  expect(sources[0]).toMatch(/synchronous = FULL.*foreign_keys = ON.*VIEW/s);
+  expect(sources[1]).toBe("BEGIN IMMEDIATE");
+});
+
 test.each([
   [
     "from a newer version",
