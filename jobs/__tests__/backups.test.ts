@@ -56,6 +56,9 @@ async function restore(phone, file, mode, safetyName = null) {
   return preview;
 }
 
+// The soak's runs take minutes on a busy machine.
+if (process.env.SOAK) jest.setTimeout(3_600_000);
+
 const check = (...args) =>
   fc.assert(fc.asyncProperty(...args), {
     seed: 5,
