@@ -11,6 +11,27 @@ async function inOrder(app, title, action) {
   await app.press(action);
 }
 
+test("a Drop that is slow to save does not close the next row opened", async ({
+  app,
+  page,
+}) => {
+  await app.perform(FOUR);
+  await app.press("Running order");
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    const released = new Promise((resolve) => (window.release = resolve));
+    Worker.prototype.postMessage = function (...args) {
+      released.then(() => postMessage.apply(this, args));
+    };
+  });
+  await inOrder(app, "Song 4", "Drop");
+  const row = (title) => app.id("order-row").filter({ hasText: title });
+  await app.click(row("Song 2"));
+  await page.evaluate("release()");
+  await expect(row("Song 4")).toContainText("Dropped");
+  await expect(row("Song 2")).toHaveAttribute("aria-expanded", "true");
+});
+
 test("a wrong tap is undone from the stage for 30 s, and later from the running order", async ({
   app,
 }) => {

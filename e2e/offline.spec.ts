@@ -1,3 +1,4 @@
+import { NOW } from "@/test/records";
 import { App } from "./support/app";
 import { test as base, expect } from "./support/fixtures";
 import { createProfile } from "./support/killableBrowser";
@@ -101,16 +102,23 @@ test("after one visit, every screen works with no server", async ({
   expect(failures).toEqual([]);
 });
 
-test("the download waits for the first screen", async ({ app, page }) => {
+test("the download leaves the first screen a second to load", async ({
+  app,
+  page,
+}) => {
   await page.addInitScript(() => {
     navigator.serviceWorker.register = async () => {
-      window.shownAtDownload = document.body.innerText;
+      window.hasBegunDownload = true;
     };
   });
+  await page.clock.install({ time: NOW - 60_000 });
+  await page.clock.pauseAt(NOW);
   await app.open();
-  await expect
-    .poll(() => page.evaluate("window.shownAtDownload"))
-    .toContain("No songs yet");
+  await expect(app.text("No songs yet")).toBeVisible();
+  await page.clock.runFor(900);
+  expect(await page.evaluate("window.hasBegunDownload")).toBeUndefined();
+  await page.clock.runFor(100);
+  await expect.poll(() => page.evaluate("window.hasBegunDownload")).toBe(true);
 });
 
 test("it can be installed", async ({ relaunch }) => {

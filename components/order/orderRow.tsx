@@ -1,3 +1,4 @@
+import type { SetStateAction } from "react";
 import { StyleSheet } from "react-native";
 
 import { TapButton } from "@/components/stage/tapButton";
@@ -13,7 +14,7 @@ import { dotted } from "@/lib/text";
 
 type Props = OrderEntry & {
   isChosen: boolean;
-  onChoose(id: string | null): void;
+  onChoose(id: SetStateAction<string | null>): void;
   onClose(): void;
 };
 
@@ -66,7 +67,8 @@ export function OrderRow({ isChosen, onChoose, onClose, ...row }: Props) {
         <Actions
           position={entry.position}
           isDropped={isDropped}
-          onMarked={() => onChoose(null)}
+          // Another row may have been opened while the tap was being saved.
+          onMarked={() => onChoose((chosen) => (chosen === id ? null : chosen))}
           onClose={onClose}
         />
       )}
