@@ -2,12 +2,23 @@ import { backupText } from "@/test/backupFiles";
 import { Generator, USUAL } from "@/test/generate";
 import { expect, test } from "./support/fixtures";
 
+/** Runs in the page. It throws while a worker that is ending still holds a file. */
+async function openEachFile() {
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle("expo-sqlite");
+  for await (const file of folder.values()) {
+    await (await file.createWritable()).abort();
+  }
+}
+
 /** Leaves the origin this much free space, or all of the disk. */
 async function leaveFree(app, bytes) {
   const devTools = (app.devTools ??= await app.page
     .context()
     .newCDPSession(app.page));
   const { origin } = app;
+  // An open file's reserve counts as used, and would become free space later.
+  if (bytes) await expect(() => app.page.evaluate(openEachFile)).toPass();
   const { usage } = await devTools.send("Storage.getUsageAndQuota", { origin });
   await devTools.send("Storage.overrideQuotaForOrigin", {
     origin,
