@@ -102,7 +102,7 @@ test("after one visit, every screen works with no server", async ({
   expect(failures).toEqual([]);
 });
 
-test("the download leaves the first screen a second to load", async ({
+test("the download waits for the first screen, however slow the signal", async ({
   app,
   page,
 }) => {
@@ -113,7 +113,11 @@ test("the download leaves the first screen a second to load", async ({
   });
   await page.clock.install({ time: NOW - 60_000 });
   await page.clock.pauseAt(NOW);
-  await app.open();
+  const fetching = new Promise((hold) => page.route(/laterScreens-/, hold));
+  await page.goto(app.origin, { waitUntil: "commit" });
+  const heldScript = await fetching;
+  await page.clock.runFor(5000);
+  await heldScript.continue();
   await expect(app.text("No songs yet")).toBeVisible();
   await page.clock.runFor(900);
   expect(await page.evaluate("window.hasBegunDownload")).toBeUndefined();

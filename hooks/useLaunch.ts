@@ -6,7 +6,7 @@ import { database } from "@/db/open";
 import { clock } from "@/platform/clock";
 import { loadFonts } from "@/platform/fonts";
 import { hapticTap } from "@/platform/haptics";
-import { keepOffline } from "@/platform/offline";
+import { holdVersion } from "@/platform/offline";
 import { createStageStore } from "@/stores/stageStore";
 import type { Services } from "./useServices";
 
@@ -74,7 +74,7 @@ export function useLaunch() {
 
   const isGigRunning = useStore(services.stage.state, ({ live }) => !!live);
   useEffect(() => {
-    if (result.status === "ready") keepOffline({ isGigRunning });
+    if (result.status === "ready") holdVersion({ isGigRunning });
   }, [result, isGigRunning]);
 
   function relaunch() {

@@ -10,6 +10,8 @@ export type OfflineState = {
 /** Null on a phone, where an installed app has nothing to report. */
 export const offlineState = createStore<OfflineState | null>(() => null);
 
-export function keepOffline(_: { isGigRunning: boolean }): void {}
+export function holdVersion(_: { isGigRunning: boolean }): void {}
+
+export function keepOffline(): void {}
 
 export async function checkOffline(): Promise<void> {}

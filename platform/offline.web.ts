@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import type { OfflineState } from "./offline";
 import { heldVersion, VERSION_LABEL, WORKER_PATH } from "./offlineVersions";
 
-/** Lets the first screen finish loading before the download begins. */
+/** Lets the first screen be drawn before the download begins. */
 const DOWNLOAD_DELAY_MS = 1000;
 
 /** Only `npm run build` gives the page a version. */
@@ -18,15 +18,19 @@ export const offlineState = createStore<OfflineState>(() => ({
   isDataKept: false,
 }));
 
-let hasLaunched = false;
-
-/** Call once the first screen is up, and whenever a gig starts or ends. */
-export function keepOffline({ isGigRunning }: { isGigRunning: boolean }) {
+/** Call at launch, and whenever a gig starts or ends. */
+export function holdVersion({ isGigRunning }: { isGigRunning: boolean }) {
   if (!savableVersion) return;
   // Failing that, a relaunch gets the newest version, which is still whole.
   heldVersion.set(isGigRunning ? savableVersion : undefined).catch(() => {});
-  if (hasLaunched) return;
-  hasLaunched = true;
+}
+
+let isKeeping = false;
+
+/** Call once the screens' scripts no longer need the network. */
+export function keepOffline() {
+  if (!savableVersion || isKeeping) return;
+  isKeeping = true;
   addEventListener("online", checkOffline);
   setTimeout(async () => {
     await checkOffline();

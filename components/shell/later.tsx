@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from "react";
 
 import { messageOf } from "@/lib/errors";
+import { keepOffline } from "@/platform/offline";
 import { loadLaterScripts } from "@/platform/scripts";
 import { ProblemScreen } from "./problemScreen";
 
@@ -9,7 +10,7 @@ type Screens = typeof import("./laterScreens");
 let loaded: Screens | undefined;
 
 export async function loadLaterScreens() {
-  await loadLaterScripts();
+  await loadLaterScripts().finally(keepOffline);
   return (loaded = await import("./laterScreens"));
 }
 
