@@ -14,7 +14,7 @@ type Job<T> = (sql: Sql) => Promise<T>;
 type Options = {
   connect(): Promise<Connection>;
   /** Readies each new connection to read tables, and says how to finish that. */
-  prepare: Job<() => Promise<void>>;
+  prepare: Job<(() => Promise<void>) | null>;
   wakeAfter: WakeAfter;
 };
 

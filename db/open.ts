@@ -4,7 +4,12 @@ import { nextSetAsideName } from "@/lib/backup/setAsideNames";
 import { clock } from "@/platform/clock";
 import { moveDatabaseFiles } from "@/platform/databaseFiles";
 import { safetyFolder } from "@/platform/safetyFolder";
-import { claimStorage, DATABASE_NAME, JOURNAL_MODE } from "@/platform/storage";
+import {
+  claimStorage,
+  DATABASE_NAME,
+  JOURNAL_MODE,
+  OPEN_OPTIONS,
+} from "@/platform/storage";
 import { createDatabase } from "./database";
 import { prepareConnection } from "./prepare";
 
@@ -15,9 +20,7 @@ export const database = createDatabase({
   wakeAfter: clock.wakeAfter,
   async connect() {
     await claimStorage();
-    // Android would hand out the old native object, and close it under us when
-    // its first wrapper is collected.
-    return openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+    return openDatabaseAsync(DATABASE_NAME, OPEN_OPTIONS);
   },
   async prepare(sql) {
     const finish = await prepareConnection(sql, {

@@ -22,7 +22,8 @@ const pragmasFor = (journalMode: Options["journalMode"]) => `
 
 /**
  * Brings a freshly opened connection's schema up to date, which is enough to
- * read its tables. Resolves to the step that readies it for all other work.
+ * read its tables. Resolves to the step, if one is left, that readies it for
+ * all other work.
  */
 export async function prepareConnection(sql: Sql, options: Options) {
   // Read first: even a change of journal mode would write to the file.
@@ -41,11 +42,11 @@ export async function prepareConnection(sql: Sql, options: Options) {
   const pragmas = pragmasFor(options.journalMode);
   const finish = () =>
     sql.execAsync(`${pragmas} PRAGMA foreign_keys = ON; ${VIEWS} ${TOTALS}`);
-  if (version < SCHEMA_VERSION) {
-    await sql.execAsync(pragmas);
-    await migrate(sql, version);
-    await finish();
-    if (version > 0) await rebuildTotals(sql);
-  }
-  return finish;
+  if (version === SCHEMA_VERSION) return finish;
+
+  await sql.execAsync(pragmas);
+  await migrate(sql, version);
+  await finish();
+  if (version > 0) await rebuildTotals(sql);
+  return null;
 }

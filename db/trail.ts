@@ -11,7 +11,7 @@ import { replay } from "@/lib/timer/fold";
 import { hasEnded, resultsOf } from "@/lib/timer/state";
 import type { Change } from "@/lib/timer/taps";
 import type { SavedCheckpoint } from "@/lib/timer/timeline";
-import type { Sql, SqlValue } from "./database";
+import type { Sql } from "./database";
 import { insertRows } from "./rows";
 import { statement, type Statement } from "./statement";
 
@@ -35,27 +35,26 @@ const ENTRY_COLUMNS = `id performanceId position kind songId title cue key bpm
 const EVENT_COLUMNS = `id performanceId seq type entryPosition targetPosition
   at monoMs`;
 
-/** In one query: each takes several trips to SQLite, and the prompt waits. */
-async function findTrail(sql: Sql, condition: string, params: SqlValue[]) {
-  const row = await sql.getFirstAsync<
-    Performance & { entries: string; events: string }
-  >(
-    `SELECT *, ${listOf("perfEntries", ENTRY_COLUMNS, "position")} AS entries,
-       ${listOf("events", EVENT_COLUMNS, "seq")} AS events
-     FROM performances WHERE ${condition}`,
-    params,
-  );
-  if (!row) return null;
-  const { entries, events, ...performance } = row;
-  return {
-    performance,
-    entries: JSON.parse(entries) as PerfEntry[],
-    events: JSON.parse(events) as PerfEvent[],
-  };
-}
+/** For one query: each takes several trips to SQLite, and the prompt waits. */
+const TRAIL_COLUMNS = `performances.*,
+  ${listOf("perfEntries", ENTRY_COLUMNS, "position")} AS entries,
+  ${listOf("events", EVENT_COLUMNS, "seq")} AS events`;
 
-export const getTrail = (sql: Sql, id: string) =>
-  findTrail(sql, "id = ?", [id]);
+type TrailRow = Performance & { entries: string; events: string };
+
+const trailOf = ({ entries, events, ...performance }: TrailRow): Trail => ({
+  performance,
+  entries: JSON.parse(entries),
+  events: JSON.parse(events),
+});
+
+export async function getTrail(sql: Sql, id: string) {
+  const row = await sql.getFirstAsync<TrailRow>(
+    `SELECT ${TRAIL_COLUMNS} FROM performances WHERE id = ?`,
+    [id],
+  );
+  return row && trailOf(row);
+}
 
 /** With the state that it folds to. A trail that does not fold is damage. */
 function replayed(trail: Trail | null) {
@@ -70,9 +69,22 @@ function replayed(trail: Trail | null) {
 export const getReplayedTrail = async (sql: Sql, id: string) =>
   replayed(await getTrail(sql, id));
 
-export async function getRunningTrail(sql: Sql) {
-  const trail = await findTrail(sql, "status = 'running'", []);
-  return trail && replayed(trail);
+/** The running performance, with its checkpoint if it has one. */
+export async function getRunning(sql: Sql) {
+  const row = await sql.getFirstAsync<
+    TrailRow & { timeMs: number | null; wallMs: number }
+  >(
+    `SELECT ${TRAIL_COLUMNS}, timeMs, wallMs
+     FROM performances LEFT JOIN checkpoint ON performanceId = id
+     WHERE status = 'running'`,
+    [],
+  );
+  if (!row) return null;
+  const { timeMs, wallMs, ...trailRow } = row;
+  return {
+    trail: replayed(trailOf(trailRow)),
+    checkpoint: timeMs === null ? null : { timeMs, wallMs },
+  };
 }
 
 /** A backup may list events in any order; the guards take them in one. */
@@ -95,13 +107,6 @@ export async function insertPerformances(
   await insertRows(sql, "events", inSeqOrder(records.events));
   await insertRows(sql, "corrections", records.corrections);
   await insertRows(sql, "performances", records.performances);
-}
-
-export function getCheckpoint(sql: Sql, performanceId: string) {
-  return sql.getFirstAsync<SavedCheckpoint>(
-    "SELECT timeMs, wallMs FROM checkpoint WHERE performanceId = ?",
-    [performanceId],
-  );
 }
 
 /** Does nothing if it was queued behind the event that ended the performance. */

@@ -5,6 +5,9 @@ export const DATABASE_NAME = "setlist.db";
 /** expo-sqlite's web build cannot reopen a database in WAL mode. */
 export const JOURNAL_MODE = "DELETE";
 
+/** Takes over the connection that the page opened. Any later one has a new worker. */
+export const OPEN_OPTIONS = { useNewConnection: false };
+
 /** Long enough for a page that is being reloaded to let go. */
 const WAIT_FOR_LOCK_MS = 1500;
 

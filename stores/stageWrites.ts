@@ -5,9 +5,8 @@ import {
   checkpointStatement,
   eventStatements,
   findRunningId,
-  getCheckpoint,
   getReplayedTrail,
-  getRunningTrail,
+  getRunning,
   insertAddedEntry,
   insertPerformances,
 } from "@/db/trail";
@@ -22,9 +21,10 @@ import { newId } from "@/platform/ids";
 /** The running performance, and the last time that it is known to have seen. */
 export function loadRunning(database: Database) {
   return database.readTables(async (sql) => {
-    const trail = await getRunningTrail(sql);
-    if (!trail) return null;
-    const saved = (await getCheckpoint(sql, trail.performance.id)) ?? {
+    const running = await getRunning(sql);
+    if (!running) return null;
+    const { trail, checkpoint } = running;
+    const saved = checkpoint ?? {
       timeMs: trail.timer.lastEventMs,
       wallMs: Date.parse(trail.events.at(-1)?.at ?? ""),
     };
