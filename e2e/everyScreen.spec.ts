@@ -126,7 +126,7 @@ test("the prompt comes up without the router, Reanimated, gestures or zod", asyn
     ),
   );
   expect(compiledAhead.includes("restore-prompt")).toBe(true);
-  expect(compiledAhead.length).toBeLessThanOrEqual(6e5);
+  expect(compiledAhead.length).toBeLessThanOrEqual(5.5e5);
 });
 
 test("the app's own typefaces load, and other scripts fall back to a sans-serif", async ({

@@ -6,7 +6,8 @@ import { splitEntry } from "./splitEntry.mjs";
 
 /**
  * Runs in the page, ahead of its scripts. SQLite is compiled and the database
- * read once while they load; patches/expo-sqlite then takes the worker over.
+ * read once while they load; patches/expo-sqlite then takes the worker over, and
+ * db/open.ts the connection.
  * @param {string} workerPath
  */
 function warmDatabase(workerPath) {
@@ -25,7 +26,7 @@ function warmDatabase(workerPath) {
           options: {},
           source: "SELECT * FROM performances WHERE status = 'running'",
         };
-        for (const type of ["open", "exec", "close"])
+        for (const type of ["open", "exec"])
           worker.postMessage({ type, id: -1, data });
         return new Promise(() => {});
       })
@@ -35,26 +36,27 @@ function warmDatabase(workerPath) {
 }
 
 /**
- * Replaces the entry script with its parts, and returns the tags that run them.
+ * Replaces Metro's runtime and entry script with the parts of `splitEntry`, and
+ * returns the tags that run them.
  * @param {string} folder
+ * @param {string} runtimePath
  * @param {string} entryPath
  */
-function replaceEntry(folder, entryPath) {
-  const entry = join(folder, entryPath);
-  const { scripts, start } = splitEntry(readFileSync(entry, "utf8"));
-  rmSync(entry);
+function replaceEntry(folder, runtimePath, entryPath) {
+  const { scripts, start } = splitEntry(
+    readFileSync(join(folder, runtimePath), "utf8"),
+    readFileSync(join(folder, entryPath), "utf8"),
+  );
+  for (const path of [runtimePath, entryPath]) rmSync(join(folder, path));
   const tags = Object.entries(scripts).map(([name, code]) => {
     const hash = createHash("md5").update(code).digest("hex");
     const path = entryPath.replace(/[^/]+$/, `${name}-${hash}.js`);
     writeFileSync(join(folder, path), code);
-    return scriptTag(path);
+    return `<script src="${path}" defer></script>`;
   });
   // A module, so that it waits its turn after those.
   return [...tags, `<script type="module">${start}</script>`];
 }
-
-/** @param {string} path */
-const scriptTag = (path) => `<script src="${path}" defer></script>`;
 
 /**
  * Rewrites the exported page so that nothing stands before the restore prompt.
@@ -82,10 +84,11 @@ export function putLaunchFirst(folder) {
         (path) => `<link rel="preload" href="${path}" as="font" crossorigin>`,
       ),
   ];
-  const scripts = [
-    scriptTag(scriptPath("__expo-metro-runtime")),
-    ...replaceEntry(folder, scriptPath("index")),
-  ];
+  const scripts = replaceEntry(
+    folder,
+    scriptPath("__expo-metro-runtime"),
+    scriptPath("index"),
+  );
 
   const page = join(folder, "index.html");
   const html = readFileSync(page, "utf8")

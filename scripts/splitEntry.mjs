@@ -3,16 +3,24 @@
 import { runInNewContext } from "node:vm";
 
 /**
- * Components that the restore prompt does not draw. A mistake here costs only
- * time: every module is defined before the app starts.
+ * Exports of modules that the restore prompt imports but does not run. A mistake
+ * here costs only time: every module is in the page before the app starts.
  */
 const AFTER_THE_PROMPT = [
   "StageView",
   "RunningOrder",
-  "RetryNotice",
+  "StageNotice",
   "UndoButton",
   "Confirmation",
   "ProblemScreen",
+  "usePedal",
+  "holdScreenAwake",
+  "newId",
+  "getSetPlan",
+  "TABLES_V1",
+  "reindexSongs",
+  "safetyFolder",
+  "moveDatabaseFiles",
 ];
 
 /** Has Chromium compile a whole script as it arrives, off the page's thread. */
@@ -50,7 +58,8 @@ function readModules(script) {
 function findPromptModules(modules, startIds) {
   const byId = new Map(modules.map((module) => [module.id, module]));
   for (const name of AFTER_THE_PROMPT) {
-    const module = modules.find(({ code }) => code.includes(`.${name}=`));
+    const exportOfName = new RegExp(`\\.${name}=|,"${name}",{enumerable`);
+    const module = modules.find(({ code }) => exportOfName.test(code));
     if (!module) throw new Error(`The entry script exports no ${name}.`);
     byId.delete(module.id);
   }
@@ -63,11 +72,22 @@ function findPromptModules(modules, startIds) {
 const codeOf = (modules) => modules.map(({ code }) => code).join("");
 
 /**
+ * Keeps each module as text, which costs no parsing, until Metro's runtime asks
+ * `nativeRequire` for it. It is all in the page, so the stage needs no fetch.
+ * @param {Module[]} modules
+ */
+function codeOnDemand(modules) {
+  const byId = Object.fromEntries(modules.map(({ id, code }) => [id, code]));
+  return `{const byId=${JSON.stringify(byId)};globalThis.nativeRequire=(id)=>(0,eval)(byId[id])}`;
+}
+
+/**
  * Divides the entry script into some that the browser compiles side by side,
  * and the call that starts the app.
+ * @param {string} runtime
  * @param {string} script
  */
-export function splitEntry(script) {
+export function splitEntry(runtime, script) {
   const { modules, startIds } = readModules(script);
   const forPrompt = findPromptModules(modules, startIds);
   const half = codeOf(forPrompt).length / 2;
@@ -77,9 +97,11 @@ export function splitEntry(script) {
   );
   return {
     scripts: {
-      prompt1: COMPILE_AHEAD + codeOf(forPrompt.slice(0, middle)),
+      prompt1: `${COMPILE_AHEAD}${runtime}\n${codeOf(forPrompt.slice(0, middle))}`,
       prompt2: COMPILE_AHEAD + codeOf(forPrompt.slice(middle)),
-      stage: codeOf(modules.filter((module) => !forPrompt.includes(module))),
+      stage: codeOnDemand(
+        modules.filter((module) => !forPrompt.includes(module)),
+      ),
     },
     start: startIds.map((id) => `__r(${id});`).join(""),
   };
