@@ -5,9 +5,12 @@ import { SongEditor } from "@/components/song/songEditor";
 import { useSong } from "@/hooks/useSongs";
 
 export default function SongRoute() {
-  const { id = "" } = useLocalSearchParams<{ id?: string }>();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return id ? <SavedSong id={id} /> : <SongEditor saved={null} />;
+}
+
+function SavedSong({ id }: { id: string }) {
   const query = useSong(id);
-  if (!id) return <SongEditor saved={null} />;
   return (
     <WithRecord query={query} otherwise="/">
       {(song) => <SongEditor key={song.id} saved={song} />}

@@ -127,6 +127,15 @@ test("an unanswered Save says so, and can be made again", async ({ app }) => {
   await expect(app.id("song-row")).toContainText(["Waiting"]);
 });
 
+test("a screen whose first read is unanswered says so", async ({ app }) => {
+  await app.open();
+  await expect(app.text("No songs yet")).toBeVisible();
+  await silenceWorker(app);
+  await app.tab("Sets");
+  await expect(app.alerts()).toContainText("has not answered yet");
+  await expect(app.button("Retry")).toBeVisible();
+});
+
 test("an unanswered launch says so, and Try again reaches the prompt", async ({
   app,
   page,

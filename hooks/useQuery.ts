@@ -1,4 +1,10 @@
-import { createContext, useContext, useEffect, useState } from "react";
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useState,
+} from "react";
 
 import type { Sql, SqlValue } from "@/db/database";
 import { messageOf } from "@/lib/errors";
@@ -8,6 +14,9 @@ import { useServices } from "./useServices";
 export const InSightContext = createContext(true);
 
 export const useIsInSight = () => useContext(InSightContext);
+
+/** Keeps the screen from showing until the function that it returns is called. */
+export const FirstReadContext = createContext(() => () => {});
 
 export type Query<T> = {
   /** Undefined until the first answer; the last answer while another is due. */
@@ -28,9 +37,16 @@ export function useQuery<Args extends SqlValue[], T>(
 ): Query<T> {
   const { database } = useServices();
   const isInSight = useIsInSight();
-  const [answer, setAnswer] = useState<{ data?: T; error?: string }>({});
+  const [answer, setAnswer] = useState<{ data?: T; error?: string }>();
   const [attempt, setAttempt] = useState(0);
   const argsJson = JSON.stringify(args);
+
+  const awaitRead = useContext(FirstReadContext);
+  const isUnanswered = answer === undefined;
+  useLayoutEffect(
+    () => (isUnanswered ? awaitRead() : undefined),
+    [isUnanswered, awaitRead],
+  );
 
   useEffect(() => {
     let isCurrent = true;
@@ -41,7 +57,7 @@ export function useQuery<Args extends SqlValue[], T>(
           (data) => ({ data }),
           (error) => ({ error: messageOf(error) }),
         );
-      if (isCurrent) setAnswer((last) => ({ data: last.data, ...next }));
+      if (isCurrent) setAnswer((last) => ({ data: last?.data, ...next }));
     }
     if (isInSight) void load();
     const stopListening = database.onChange(load);
@@ -52,8 +68,8 @@ export function useQuery<Args extends SqlValue[], T>(
   }, [database, isInSight, read, argsJson, attempt]);
 
   return {
-    data: answer.data,
-    error: answer.error,
+    data: answer?.data,
+    error: answer?.error,
     retry: () => setAttempt(attempt + 1),
   };
 }
