@@ -13,6 +13,16 @@ test.use({
     executablePath: findBrowser(),
     args: ["--js-flags=--max-old-space-size=512"],
   },
+  // On disk, as a user's is. The usual context is a private window, whose files
+  // are far slower once a transaction outgrows SQLite's cache.
+  async context({ playwright, launchOptions }, provide) {
+    const context = await playwright.chromium.launchPersistentContext(
+      "",
+      launchOptions,
+    );
+    await provide(context);
+    await context.close();
+  },
 });
 
 test("a 127 MB backup verifies under a 512 MB heap cap", async ({
