@@ -58,8 +58,14 @@ function stateOfApp() {
   });
 }
 
+/** Runs in the page, whose frames a busy machine holds up: a list grows only after one. */
+async function nextMoment() {
+  await new Promise(requestAnimationFrame);
+  await new Promise((resolve) => setTimeout(resolve, 60));
+}
+
 async function settled(page) {
-  for (let last, steady = 0; ; await sleep(60)) {
+  for (let last, steady = 0; ; await page.evaluate(nextMoment)) {
     const state = await page.evaluate(stateOfApp);
     steady = state === last ? steady + 1 : 0;
     last = state;
