@@ -118,6 +118,19 @@ for (const handName of ["touch", "mouse"]) {
       await list.drag(10, 11);
     });
 
+    test("a list that glides on after the grab still auto-scrolls", async ({
+      app,
+    }) => {
+      const list = await editSet(app, handName, 30);
+      for (const to of [2, 27]) {
+        await list.show(15);
+        await list.grab(15);
+        await list.scrollTo((await list.rest()) + 20);
+        await list.carryTo(to);
+        await list.drop(to);
+      }
+    });
+
     test("an entry flung past either end lands at that end", async ({
       app,
     }) => {
@@ -233,4 +246,27 @@ test("a right click on a handle, or a stroke beside it, holds nothing", async ({
   await list.rest();
   await list.expectOrder();
   await list.drag(5, 6);
+});
+
+test("a grab moves no row where a scrollbar takes up room", async ({
+  killable,
+}) => {
+  // Playwright's own browser hides scrollbars.
+  const list = await editSet(await killable.launch(), "mouse", 30);
+  const rowBoxes = () =>
+    list.app
+      .id("entry-row")
+      .evaluateAll((rows) =>
+        rows.map((row) => row.getBoundingClientRect().toJSON()),
+      );
+  expect(
+    await list.scroller.evaluate((node) => node.offsetWidth - node.clientWidth),
+  ).toBeGreaterThan(0);
+  await list.show(22);
+  const before = await rowBoxes();
+  await list.grab(22);
+  await list.rest();
+  expect(await rowBoxes()).toEqual(before);
+  await list.carryTo(1);
+  await list.drop(1);
 });

@@ -16,6 +16,9 @@ type Props = {
   footer: ReactElement;
 };
 
+// On the web a grab hides the scrollbar. Rows that took its room would rewrap.
+const LIST_STYLE = { flex: 1, scrollbarGutter: "stable" };
+
 /** Relies on the fixes to react-native-draggable-flatlist in patches/. */
 export function EntryList({
   entries: { rows, edit },
@@ -43,7 +46,7 @@ export function EntryList({
       // With the default spring, rows make way too slowly for a quick drag.
       animationConfig={{ mass: 0.2, stiffness: 400, damping: 20 }}
       containerStyle={{ flex: 1 }}
-      style={{ flex: 1 }}
+      style={LIST_STYLE}
       contentContainerStyle={{ padding: GUTTER, paddingTop: 8 }}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
