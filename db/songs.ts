@@ -1,7 +1,7 @@
 import { isSameValue } from "@/lib/collections";
 import { instantAfter, stampsForSave } from "@/lib/records/revision";
 import type { Song, SongDraft, SongSummary } from "@/lib/records/song";
-import { searchForm, searchWords, sortKey, tagKey } from "@/lib/search";
+import { searchForm, searchSpellings, sortKey, tagKey } from "@/lib/search";
 import type { Sql } from "./database";
 import { deleteRowsOf, insertRows, updateRows } from "./rows";
 
@@ -38,16 +38,19 @@ export function listSongs(
   query: string,
   tag: string | null,
 ) {
-  const words = [...new Set(searchWords(query))];
+  const words = searchSpellings(query);
   // instr, unlike LIKE, has no wildcards.
-  const conditions = words.map(() => "instr(searchText, ?)");
+  const conditions = words.map(
+    (spellings) =>
+      `(${spellings.map(() => "instr(searchText, ?)").join(" OR ")})`,
+  );
   if (tag !== null) {
     conditions.push("id IN (SELECT songId FROM songTags WHERE tagKey = ?)");
   }
   return sql.getAllAsync<SongSummary>(
     `${SELECT_SUMMARIES} WHERE ${conditions.join(" AND ") || "TRUE"}
      ORDER BY sortKey, searchText LIMIT ?`,
-    [...words, ...(tag === null ? [] : [tagKey(tag)]), limit],
+    [...words.flat(), ...(tag === null ? [] : [tagKey(tag)]), limit],
   );
 }
 

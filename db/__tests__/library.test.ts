@@ -1,3 +1,5 @@
+import fc from "fast-check";
+
 import {
   deleteSetlist,
   duplicateSetlist,
@@ -60,6 +62,11 @@ const PUNCTUATED = [
   "שָׁלוֹם",
   "حَبِيبِي",
   "!!!",
+  "Mr. Brightside",
+  "Salt ’n’ Pepper",
+  "Stand By Me",
+  "It's Late",
+  "Let It Snow",
 ];
 
 test.each([
@@ -76,9 +83,36 @@ test.each([
   ["שלום", "שָׁלוֹם"],
   ["حبيبي", "حَبِيبِي"],
   ["!!", "!!!"],
+  ["hey,jude", "Hey Jude"],
+  ["stand-by-me", "Stand By Me"],
+  ["mr.brightside", "Mr. Brightside"],
+  ["rock&roll", "Rock & Roll"],
+  ["sweet& low", "Sweet and Low"],
+  ["salt'n'pepper", "Salt ’n’ Pepper"],
+  ["Salt’N pepper", "Salt ’n’ Pepper"],
+  ["it's", "It's Late"],
 ])("search for %j finds only %j", async (query, title) => {
   for (const each of PUNCTUATED) await saveSong(sql, songDraft(each), NOW);
   expect(await listSongs(sql, 99, query, null)).toMatchObject([{ title }]);
+});
+
+test("any title finds its own song", async () => {
+  const unit = fc.constantFrom(..."an1é\u0301 &'’.-(%$\u200b🎸");
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit, minLength: 1 }), async (title) => {
+      await saveSong(sql, songDraft("A", { title }), NOW);
+      expect(await listSongs(sql, 1, title, null)).toMatchObject([{ title }]);
+    }),
+    { seed: 9, numRuns: 500 },
+  );
+});
+
+test("the longest search that can be typed is answered", async () => {
+  const words = Array.from(
+    { length: 125 },
+    (_, index) => `${String.fromCharCode(0x4e00 + index)}-a`,
+  );
+  expect(await titles(words.join(" "))).toEqual([]);
 });
 
 test("sorting skips any opening punctuation", async () => {

@@ -1,6 +1,6 @@
 import type { PerfEntry } from "@/lib/records/performance";
 import type { SongSummary } from "@/lib/records/song";
-import { searchForm, searchWords } from "@/lib/search";
+import { searchForm, searchSpellings } from "@/lib/search";
 import type { TimeOver } from "@/lib/timer/readout";
 import type { EntryContent } from "@/lib/timer/snapshot";
 import { listWaiting, type Waiting } from "@/lib/timer/waiting";
@@ -31,14 +31,16 @@ export function droppedSongs(
   waiting: Waiting,
   search: string,
 ) {
-  const words = searchWords(search);
+  const words = searchSpellings(search);
   return runningOrder(entries, waiting)
     .filter(({ startsAfterSec }) => startsAfterSec === null)
     .map(({ entry }) => entry)
     .filter(
       ({ kind, title }) =>
         kind === "song" &&
-        words.every((word) => searchForm(title).includes(word)),
+        words.every((spellings) =>
+          spellings.some((spelling) => searchForm(title).includes(spelling)),
+        ),
     );
 }
 
