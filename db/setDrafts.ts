@@ -1,5 +1,6 @@
 // What the set editor holds but has not saved. Drafts are no part of a backup.
 import {
+  nameOfDraft,
   rowsOfDraft,
   type SetEdits,
   type TypedSet,
@@ -7,17 +8,38 @@ import {
 import type { SetPlan } from "@/lib/records/setlist";
 import type { Sql } from "./database";
 import { getSetPlan } from "./setlists";
-import { getSongSummaries } from "./songs";
+import { getSongSummaries, listSetsUsing } from "./songs";
 
 export type DraftSummary = { id: string; name: string; entryCount: number };
 
+const ID_AND_NAME = "setId AS id, typed ->> '$.values.name' AS name";
+const SONG_IDS =
+  "SELECT value ->> 'songId' AS songId FROM json_each(typed, '$.entries')";
+
+/** A draft opens without its deleted songs, so they are not counted. */
 export function listDrafts(sql: Sql) {
   return sql.getAllAsync<DraftSummary>(
-    `SELECT setId AS id, typed ->> '$.values.name' AS name,
-       json_array_length(typed, '$.entries') AS entryCount
+    `SELECT ${ID_AND_NAME},
+       (SELECT count(*) FROM (${SONG_IDS})
+        WHERE songId IS NULL OR songId IN (SELECT id FROM songs)) AS entryCount
      FROM setDrafts ORDER BY rowid DESC`,
     [],
   );
+}
+
+/** Names the saved sets that have the song, then those with it only in a draft. */
+export async function listSetsAndDraftsUsing(sql: Sql, songId: string) {
+  const sets = await listSetsUsing(sql, songId);
+  const drafts = await sql.getAllAsync<{ id: string; name: string }>(
+    `SELECT ${ID_AND_NAME} FROM setDrafts WHERE ? IN (${SONG_IDS})`,
+    [songId],
+  );
+  return [
+    ...sets.map(({ name }) => name),
+    ...drafts
+      .filter((draft) => !sets.some(({ id }) => id === draft.id))
+      .map((draft) => `${nameOfDraft(draft)} (unsaved)`),
+  ];
 }
 
 export async function putDraft(sql: Sql, setId: string, typed: TypedSet) {

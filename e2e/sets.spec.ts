@@ -139,8 +139,12 @@ test("an unsaved set survives a kill, and is offered until saved", async ({
   await app.open();
   await app.click(app.id("song-row").filter({ hasText: "Song 2" }));
   await app.press("Delete");
+  await expect(app.dialog()).toContainText(
+    /2 sets:\s+• Friday\s+• Wedding \(unsaved\)/,
+  );
   await app.answer("Delete");
   await app.tab("Sets");
+  await expect(app.id("draft-row")).toContainText("2 entries");
   await app.press("Continue editing");
   await expect(app.field("Target time")).toHaveValue("not yet");
   await expect(app.id("entry-row")).toContainText(["Song 3", "Song 1"]);

@@ -1,10 +1,10 @@
 import { useState } from "react";
 
+import { listSetsAndDraftsUsing } from "@/db/setDrafts";
 import {
   deleteSong,
   getSong,
   isLibraryEmpty,
-  listSetsUsing,
   listSongs,
   listTags,
   saveSong,
@@ -26,7 +26,8 @@ export const useSongList = (search: string, tag: string | null) =>
 
 export const useIsLibraryEmpty = () => useQuery(isLibraryEmpty).data;
 
-export const useSetsUsing = (songId: string) => useQuery(listSetsUsing, songId);
+export const useSetsUsing = (songId: string) =>
+  useQuery(listSetsAndDraftsUsing, songId);
 
 export function useTagFilter() {
   const tags = useQuery(listTags).data ?? [];

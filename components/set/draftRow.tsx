@@ -5,12 +5,13 @@ import { Card, CardBody } from "@/components/ui/card";
 import { Caption, Text } from "@/components/ui/text";
 import { useColors } from "@/hooks/useColors";
 import type { DraftSummary } from "@/hooks/useSets";
+import { nameOfDraft } from "@/lib/input/setEdits";
 import { countOf, dotted } from "@/lib/text";
 
 export function DraftRow({ draft }: { draft: DraftSummary }) {
   const { link } = useColors();
   const { id, entryCount } = draft;
-  const name = draft.name.trim() || "New set";
+  const name = nameOfDraft(draft);
   return (
     <Card testID="draft-row" style={{ borderColor: link }}>
       <CardBody style={{ gap: 6 }}>

@@ -15,7 +15,7 @@ export function DeleteSongConfirmation({ song, ...answers }: Props) {
       ? "It is in no set."
       : [
           `It will also be removed from ${countOf(sets.length, "set")}:`,
-          ...sets.map(({ name }) => `• ${name}`),
+          ...sets.map((name) => `• ${name}`),
         ].join("\n");
   return (
     <Confirmation

@@ -40,6 +40,9 @@ export function typedSetOf({ values, rows }: SetEdits): TypedSet {
   };
 }
 
+export const nameOfDraft = ({ name }: { name: string }) =>
+  name.trim() || "New set";
+
 /** Songs are as the library has them now, and a deleted one is left out. */
 export function rowsOfDraft(entries: TypedEntry[], songs: SongSummary[]) {
   const songsById = indexById(songs);
