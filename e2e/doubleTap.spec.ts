@@ -184,16 +184,29 @@ test("a touch that begins on a locked Skip does nothing, however late it lifts",
   await expect(app.id("stage-title")).toHaveText("Song 2");
 });
 
-test("the buttons are locked after each return to the stage", async ({
-  app,
-}) => {
-  await app.performOnStillClock([240]);
-  await app.pass(10);
-  await app.press("Leave stage", "Back to stage");
-  await expect(app.button("Skip")).toBeDisabled();
-  await app.pass(0.6);
-  await expect(app.button("Skip")).toBeEnabled();
-});
+for (const [place, goAndReturn] of Object.entries({
+  "the tabs": (app) => app.press("Leave stage", "Back to stage"),
+  "the running order": (app) => app.press("Running order", "Close"),
+  "another app": ({ page }) =>
+    page.evaluate(() => {
+      for (const value of ["hidden", "visible"]) {
+        Object.defineProperty(document, "visibilityState", {
+          value,
+          configurable: true,
+        });
+        document.dispatchEvent(new Event("visibilitychange"));
+      }
+    }),
+})) {
+  test(`the entry is locked after a return from ${place}`, async ({ app }) => {
+    await app.performOnStillClock([240]);
+    await app.pass(10);
+    await goAndReturn(app);
+    await expect(app.button("Skip")).toBeDisabled();
+    await app.pass(0.6);
+    await expect(app.button("Skip")).toBeEnabled();
+  });
+}
 
 test("the Abort question keeps its verb off the controls, and a held one closes", async ({
   app,

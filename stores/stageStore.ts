@@ -9,6 +9,7 @@ import { snapshotSet } from "@/lib/timer/snapshot";
 import { hasEnded } from "@/lib/timer/state";
 import {
   isLocked,
+  lockAdvance,
   lockAfter,
   lockAll,
   nextUnlockMs,
@@ -92,6 +93,13 @@ export function createStageStore(
     session.ticker.tick();
   }
 
+  /** The stage shows again, perhaps under a finger. A stray Pause costs little. */
+  function uncover() {
+    if (!session) return;
+    const { gig, ticker } = session;
+    update({ locks: lockAdvance(gig.locks, wholeMs(ticker.sample())) });
+  }
+
   function close() {
     session?.ticker.stop();
     session = null;
@@ -130,6 +138,7 @@ export function createStageStore(
       clock,
       from,
       onTick: (now) => publish(gig, now),
+      onReturn: uncover,
       async save(now) {
         if (isStandingBy()) return;
         await commitCheckpoint(database, performance.id, now);
@@ -161,6 +170,7 @@ export function createStageStore(
     state,
     close,
     restore,
+    uncover,
 
     /** Reads the trail afresh, keeping the timeline. */
     async rebuild() {

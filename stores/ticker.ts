@@ -11,13 +11,15 @@ type Options = {
   from: Checkpoint;
   /** Draws the moment, and returns when on the timeline to be called next. */
   onTick(now: Checkpoint): number;
+  /** The app is in front again, and the timeline has caught up. */
+  onReturn(): void;
   save(now: Checkpoint): Promise<void>;
 };
 
 export type Ticker = ReturnType<typeof createTicker>;
 
 /** Keeps one performance's timeline: samples the clocks, wakes and saves. */
-export function createTicker({ clock, from, onTick, save }: Options) {
+export function createTicker({ clock, from, onTick, onReturn, save }: Options) {
   let now = from;
   /** Null when a save is owed. */
   let saved: SavedCheckpoint | null = null;
@@ -45,6 +47,7 @@ export function createTicker({ clock, from, onTick, save }: Options) {
     // The step that ends here belongs to the old state.
     tick();
     isActive = isNowActive;
+    if (isActive) onReturn();
   });
 
   return {

@@ -6,6 +6,7 @@ import { deleteSong, saveSong } from "@/db/songs";
 import { correctionForm } from "@/lib/input/correctionForm";
 import { breakForm, setForm, setFormValues } from "@/lib/input/setForm";
 import { songForm, songFormValues } from "@/lib/input/songForm";
+import { LOCK_MS } from "@/lib/timer/tapLocks";
 import { newId } from "@/platform/ids";
 import { setDraft } from "./records";
 
@@ -94,6 +95,7 @@ const DEEDS = {
     await phone.stage.start(setId, phone.clock.read());
     for (const [index, type] of [...taps, "finish", "abort"].entries()) {
       await phone.sleep(index === n % 7 ? 200_000_000 : 1000 + n);
+      await phone.wait(LOCK_MS);
       await phone.moveWallClock(index === n % 5 ? -300_000_000 : 0);
       await phone.tap(type);
     }

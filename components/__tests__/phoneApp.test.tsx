@@ -193,6 +193,8 @@ test("the wake lock is asked for again on return, even after a refusal", async (
     );
   }
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(2);
+  expect(button("Skip")).toBeDisabled();
+  await pass(600);
   deactivateKeepAwake.mockClear();
   for (const name of ["Skip", "Skip", "Finish"]) {
     expect(deactivateKeepAwake).not.toHaveBeenCalled();

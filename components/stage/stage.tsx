@@ -5,6 +5,7 @@ import { RunningOrder } from "@/components/order/runningOrder";
 import { Later } from "@/components/shell/later";
 import { useHasDialog } from "@/components/ui/portal";
 import { usePedal } from "@/hooks/usePedal";
+import { useServices } from "@/hooks/useServices";
 import { useSetting } from "@/hooks/useSetting";
 import { useLive } from "@/hooks/useStage";
 import { useStart } from "@/hooks/useStart";
@@ -22,12 +23,17 @@ export function Stage() {
 
 /** The prompt or the stage, and whatever is open over it. */
 function Layers() {
+  const { stage } = useServices();
   const isPrompting = useLive((live) => live.awayMs !== null);
   const start = useStart(useLive((live) => live.performance.setId ?? ""));
   const [layer, setLayer] = useState<"order" | "search" | null>(null);
   const hasDialog = useHasDialog();
   const hasPedal = useSetting("footPedal").value;
-  const close = () => setLayer(null);
+
+  function close() {
+    stage.uncover();
+    setLayer(null);
+  }
 
   return (
     <>

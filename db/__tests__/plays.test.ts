@@ -15,7 +15,7 @@ async function afterGigs(plays) {
   await saveFriday(phone.database, [240]);
   for (const [sec, type = "complete_entry"] of plays) {
     await phone.start();
-    await phone.sleep(sec * 1000);
+    phone.freeze(sec * 1000);
     await phone.tap(type);
     await phone.tap("abort");
   }

@@ -54,7 +54,7 @@ test.each([
   });
   const { performance, entries } = phone.live;
   for (const [sec, type] of steps) {
-    await phone.sleep(sec * 1000);
+    phone.freeze(sec * 1000);
     await phone.tap(type);
   }
   if (newSec !== null) {

@@ -17,6 +17,10 @@ export function lockAll(timeMs: number): TapLocks {
   return { advanceUntilMs: timeMs + LOCK_MS, toggleUntilMs: timeMs + LOCK_MS };
 }
 
+export function lockAdvance(locks: TapLocks, timeMs: number): TapLocks {
+  return { ...locks, advanceUntilMs: timeMs + LOCK_MS };
+}
+
 /** `gig` is as it was when the tap was made. */
 export function lockAfter(
   { locks, timer }: Gig,

@@ -89,6 +89,7 @@ const STEPS = {
   async sleep(phone, witness, { awayMs }) {
     await phone.sleep(awayMs);
     witness.pass(awayMs);
+    witness.deafUntil.advance = witness.nowMs + 600;
   },
   async kill(phone, witness, { awayMs }) {
     await phone.kill(awayMs);

@@ -137,6 +137,21 @@ test("the lock lasts 600 ms from when the entry shows, however slow its commit",
   expect(phone.stored().trail).toHaveLength(3);
 });
 
+test("a return to the app locks the entry for 600 ms, but not Pause", async () => {
+  const phone = await Phone.performing([60, 60]);
+  await phone.wait(1000);
+  await phone.sleep(5000);
+  await phone.tap("pause");
+  await phone.wait(599);
+  await phone.tap("skip");
+  await phone.wait(1);
+  await phone.tap("complete_entry");
+  expect(phone.stored().trail.slice(1)).toEqual([
+    ["pause", 0, 6000],
+    ["complete_entry", 0, 6600],
+  ]);
+});
+
 test("standing by writes nothing, and its figures follow the clock until the start", async () => {
   const phone = new Phone();
   await phone.launch();
