@@ -206,7 +206,7 @@ test.describe("at 320 wide", () => {
     for (const [name, reach] of Object.entries(SCREENS)) {
       if (/preview|replace|restored/.test(name)) continue;
       await reach(app);
-      await expect.poll(() => page.evaluate("writes.pending")).toBe(0);
+      await app.written();
       expect.soft(await page.evaluate(pushedOff), name).toEqual([]);
     }
   });

@@ -133,7 +133,7 @@ test("an unsaved set survives a kill, and is offered until saved", async ({
   await app.fill({ Name: "Wedding", "Target time": "not yet" });
   await app.pickSongs(["Song 3", "Song 1", "Song 2"]);
   await app.fill({ "Length of Song 1": "2:30" });
-  await expect.poll(() => app.page.evaluate("writes.pending")).toBe(0);
+  await app.written();
 
   app = await killable.launch();
   await app.open();
@@ -160,7 +160,7 @@ test("a saved set reopens with its draft, and Discard drops it", async ({
 }) => {
   await editFriday(app, [240]);
   await app.fill({ Name: "Saturday" });
-  await expect.poll(() => app.page.evaluate("writes.pending")).toBe(0);
+  await app.written();
   await app.open("/sets");
   await expect(app.id("draft-row")).toContainText("Saturday");
   await app.openSet();

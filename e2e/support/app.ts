@@ -8,6 +8,10 @@ import { withDatabase } from "./browserDatabase";
 import { expect } from "./expect";
 import { watchWrites } from "./watchWrites";
 
+/** The stage ignores these during a write, before its lock shows. */
+const STAGE_TAP =
+  /^(Complete entry|Skip|Pause|Resume|Undo|Play now|Play next|Drop|Keep|Add request)$/;
+
 /** The app as a user meets it: by the names on its controls. */
 export class App {
   constructor(page, origin) {
@@ -32,6 +36,8 @@ export class App {
     this.click(this.page.getByRole("radio", { name, exact: true }));
   answer = (name) => this.click(this.button(name, this.dialog()));
   withDatabase = (job) => withDatabase(this.page, this.origin, job);
+  written = () =>
+    expect.poll(() => this.page.evaluate("writes.pending")).toBe(0);
 
   /** Waits, as a person would, before touching the same spot again. */
   async click(target) {
@@ -48,7 +54,10 @@ export class App {
   }
 
   async press(...names) {
-    for (const name of names) await this.click(this.button(name));
+    for (const name of names) {
+      if (STAGE_TAP.test(name)) await this.written();
+      await this.click(this.button(name));
+    }
   }
 
   async fill(fields) {
@@ -171,7 +180,7 @@ export class App {
     await expect(
       this.id("stage").locator("[aria-disabled=true]").first(),
     ).toBeVisible();
-    await expect.poll(() => this.page.evaluate("writes.pending")).toBe(0);
+    await this.written();
   }
 
   async holdAbort() {

@@ -89,7 +89,7 @@ export const SCREENS = {
     "Cancel",
   ),
   "sets with a draft": then("discard a set", async (app) => {
-    await expect.poll(() => app.page.evaluate("writes.pending")).toBe(0);
+    await app.written();
     await app.open("/sets");
   }),
   "song picker": then("set editor", "Add song"),
