@@ -32,15 +32,13 @@ export function droppedSongs(
   search: string,
 ) {
   const words = searchSpellings(search);
+  const hasWords = (text: string) =>
+    words.every((spellings) => spellings.some((each) => text.includes(each)));
   return runningOrder(entries, waiting)
     .filter(({ startsAfterSec }) => startsAfterSec === null)
     .map(({ entry }) => entry)
     .filter(
-      ({ kind, title }) =>
-        kind === "song" &&
-        words.every((spellings) =>
-          spellings.some((spelling) => searchForm(title).includes(spelling)),
-        ),
+      ({ kind, title }) => kind === "song" && hasWords(searchForm(title)),
     );
 }
 
