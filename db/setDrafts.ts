@@ -1,6 +1,5 @@
 // What the set editor holds but has not saved. Drafts are no part of a backup.
 import {
-  nameOfDraft,
   rowsOfDraft,
   type SetEdits,
   type TypedSet,
@@ -27,7 +26,7 @@ export function listDrafts(sql: Sql) {
   );
 }
 
-/** Names the saved sets that have the song, then those with it only in a draft. */
+/** The saved sets that have the song, then those with it only in a draft. */
 export async function listSetsAndDraftsUsing(sql: Sql, songId: string) {
   const sets = await listSetsUsing(sql, songId);
   const drafts = await sql.getAllAsync<{ id: string; name: string }>(
@@ -35,10 +34,10 @@ export async function listSetsAndDraftsUsing(sql: Sql, songId: string) {
     [songId],
   );
   return [
-    ...sets.map(({ name }) => name),
+    ...sets.map(({ name }) => ({ name, isDraft: false })),
     ...drafts
       .filter((draft) => !sets.some(({ id }) => id === draft.id))
-      .map((draft) => `${nameOfDraft(draft)} (unsaved)`),
+      .map(({ name }) => ({ name, isDraft: true })),
   ];
 }
 

@@ -1,6 +1,7 @@
 import { Confirmation } from "@/components/ui/confirmation";
 import { QueryFailure } from "@/components/ui/failureNotice";
 import { useSetsUsing } from "@/hooks/useSongs";
+import { nameOfDraft } from "@/lib/input/setEdits";
 import type { SongSummary } from "@/lib/records/song";
 import { countOf } from "@/lib/text";
 
@@ -15,7 +16,9 @@ export function DeleteSongConfirmation({ song, ...answers }: Props) {
       ? "It is in no set."
       : [
           `It will also be removed from ${countOf(sets.length, "set")}:`,
-          ...sets.map((name) => `• ${name}`),
+          ...sets.map((set) =>
+            set.isDraft ? `• ${nameOfDraft(set)} (unsaved)` : `• ${set.name}`,
+          ),
         ].join("\n");
   return (
     <Confirmation

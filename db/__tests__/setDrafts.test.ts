@@ -34,14 +34,16 @@ test("a draft is listed with as many entries as it opens with", async () => {
   expect((await getSetToEdit(sql, "New")).draft.rows).toHaveLength(2);
 });
 
+const FRIDAY = { name: "Friday", isDraft: false };
+
 test.each([
-  ["Song 1", ["Friday", "New set (unsaved)"]],
-  ["Song 2", ["Friday"]],
-  ["Added", ["Friday late (unsaved)"]],
+  ["Song 1", [FRIDAY, { name: "Wedding", isDraft: true }]],
+  ["Song 2", [FRIDAY]],
+  ["Added", [{ name: "Friday late", isDraft: true }]],
   ["Unused", []],
-])("%s is in %j", async (songId, names) => {
+])("%s is in %j", async (songId, sets) => {
   for (const id of ["Added", "Unused"]) await saveSong(sql, songDraft(id), NOW);
   await keepDraft("Friday", "Friday late", ["Song 1", "Added"]);
-  await keepDraft("New", " ", ["Song 1", null, "Song 1"]);
-  expect(await listSetsAndDraftsUsing(sql, songId)).toEqual(names);
+  await keepDraft("New", "Wedding", ["Song 1", null, "Song 1"]);
+  expect(await listSetsAndDraftsUsing(sql, songId)).toEqual(sets);
 });

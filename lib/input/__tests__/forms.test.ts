@@ -1,3 +1,4 @@
+import { nameOfDraft } from "@/lib/input/setEdits";
 import {
   curfewAsPm,
   curfewEcho,
@@ -112,4 +113,11 @@ test.each([
   ["25:00", "", undefined],
 ])("Off stage by %j reads as %j, and offers %j", (typed, echo, offer) => {
   expect([curfewEcho(typed), curfewAsPm(typed)]).toEqual([echo, offer]);
+});
+
+test.each([
+  [" Wedding ", "Wedding"],
+  [" ", "New set"],
+])("a draft named %j is listed as %j", (name, listed) => {
+  expect(nameOfDraft({ name })).toBe(listed);
 });
