@@ -32,6 +32,17 @@ test("a Drop that is slow to save does not close the next row opened", async ({
   await expect(row("Song 2")).toHaveAttribute("aria-expanded", "true");
 });
 
+test("the running order's scrollbar has a black track in the light theme", async ({
+  app,
+}) => {
+  await app.perform(Array(30).fill(240));
+  await app.press("Running order");
+  await expect(app.id("order-row").first()).toHaveCSS(
+    "scrollbar-color",
+    "rgb(128, 128, 128) rgb(0, 0, 0)",
+  );
+});
+
 test("a wrong tap is undone from the stage for 30 s, and later from the running order", async ({
   app,
 }) => {

@@ -7,6 +7,7 @@ export const followTheme: typeof Phone.followTheme = (theme) => {
 
 export const paintBackdrop: typeof Phone.paintBackdrop = (color) => {
   document.body.style.backgroundColor = color;
+  document.body.style.scrollbarColor = `gray ${color}`;
   for (const tag of document.querySelectorAll("meta[name=theme-color]")) {
     tag.setAttribute("content", color);
   }

@@ -339,6 +339,16 @@ test("a pedal completes and undoes, counts once when held, and keeps the focus",
   expect(keyModule.startListening).toHaveBeenCalledTimes(1);
 });
 
+test("the stage's search asks for a dark keyboard", async () => {
+  await startFriday();
+  await press("Running order");
+  await press("Add song");
+  expect(screen.getByPlaceholderText("Search, or type a request")).toHaveProp(
+    "keyboardAppearance",
+    "dark",
+  );
+});
+
 test("a pasted list is imported", async () => {
   await launch("/");
   await press("Import");

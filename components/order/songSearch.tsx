@@ -86,6 +86,7 @@ export function SongSearch({ onClose }: { onClose(): void }) {
           value={search}
           onChangeText={setSearch}
           placeholder="Search, or type a request"
+          keyboardAppearance="dark"
           style={{ flex: 1, minWidth: 0 }}
         />
       }
