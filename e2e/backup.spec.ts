@@ -117,7 +117,7 @@ test("the preview names conflicts by the thousand, and Replace counts lost edits
     "Song · newer here, so Merge keeps yours",
   );
   await app.press("Show all 3000");
-  await app.id("conflict-row").nth(12).click();
+  await app.click(app.id("conflict-row").nth(12));
   expect(await app.id("conflict-row").count()).toBeLessThan(200);
   await app.press("Done", "Replace");
   await expect(app.dialog()).toContainText(

@@ -182,7 +182,7 @@ for (const handName of ["touch", "mouse"]) {
         list.order[index] = text;
       };
 
-      await app.button("Remove", row(7)).click();
+      await app.click(app.button("Remove", row(7)));
       list.order.splice(7, 1);
       await dragAround(9);
 

@@ -39,18 +39,14 @@ export class App {
   written = () =>
     expect.poll(() => this.page.evaluate("writes.pending")).toBe(0);
 
-  /** Waits, as a person would, before touching the same spot again. */
+  /**
+   * Waits, as a person would, so that two clicks never make a double tap. Where
+   * a click lands is not known beforehand: the screen may change meanwhile.
+   */
   async click(target) {
-    await target.hover();
-    const { x, y, width, height } = await target.evaluate((element) =>
-      element.getBoundingClientRect().toJSON(),
-    );
-    const [spot, last] = [{ x: x + width / 2, y: y + height / 2 }, this.spot];
-    if (last && Math.hypot(spot.x - last.x, spot.y - last.y) < 80) {
-      await sleep(last.at + 400 - performance.now());
-    }
+    await this.pauseAfterClick;
     await target.click();
-    this.spot = { ...spot, at: performance.now() };
+    this.pauseAfterClick = sleep(400);
   }
 
   async press(...names) {
