@@ -58,7 +58,7 @@ for (const [name, landmark] of Object.entries(LAST_TO_BE_READ)) {
     await app.seedRecords(records());
     await SCREENS[name](app);
     await landmark(app).first().waitFor();
-    await page.waitForFunction("writes.pending === 0");
+    await app.written();
     await expect(landmark(app).first()).toBeVisible();
     await page.evaluate(() => new Promise(requestAnimationFrame));
     expect(await page.evaluate("[...moved]")).toEqual([]);

@@ -36,8 +36,12 @@ export class App {
     this.click(this.page.getByRole("radio", { name, exact: true }));
   answer = (name) => this.click(this.button(name, this.dialog()));
   withDatabase = (job) => withDatabase(this.page, this.origin, job);
+
+  /** Asks often: a checkpoint that fails is tried again for most of each second. */
   written = () =>
-    expect.poll(() => this.page.evaluate("writes.pending")).toBe(0);
+    expect
+      .poll(() => this.page.evaluate("writes.pending"), { intervals: [20] })
+      .toBe(0);
 
   /**
    * Waits, as a person would, so that two clicks never make a double tap. Where
