@@ -249,8 +249,12 @@ for (const [name, fault] of Object.entries(FAULTS)) {
 
 test("Settings says when the first download fails, and offers it again", async ({
   app,
+  page,
   site,
 }) => {
+  // Or the launch's own attempt, a second later, would do the button's work.
+  await page.clock.install({ time: NOW - 60_000 });
+  await page.clock.pauseAt(NOW);
   site.fault = FAULTS["is cut off"];
   await app.open("/settings");
   await expect(app.text("Not ready offline")).toBeVisible();
