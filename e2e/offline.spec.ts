@@ -33,6 +33,11 @@ const releaseOf = (app) =>
 const savedVersions = (app) =>
   app.page.evaluate(async () => (await caches.keys()).length);
 
+async function stopClock({ page }) {
+  await page.clock.install({ time: NOW - 60_000 });
+  await page.clock.pauseAt(NOW);
+}
+
 async function visit(app) {
   await app.open("/settings");
   await expect(app.text(/^Ready offline$/)).toBeVisible();
@@ -111,8 +116,7 @@ test("the download waits for the first screen, however slow the signal", async (
       window.hasBegunDownload = true;
     };
   });
-  await page.clock.install({ time: NOW - 60_000 });
-  await page.clock.pauseAt(NOW);
+  await stopClock(app);
   const fetching = new Promise((hold) => page.route(/laterScreens-/, hold));
   await page.goto(app.origin, { waitUntil: "commit" });
   const heldScript = await fetching;
@@ -249,12 +253,10 @@ for (const [name, fault] of Object.entries(FAULTS)) {
 
 test("Settings says when the first download fails, and offers it again", async ({
   app,
-  page,
   site,
 }) => {
   // Or the launch's own attempt, a second later, would do the button's work.
-  await page.clock.install({ time: NOW - 60_000 });
-  await page.clock.pauseAt(NOW);
+  await stopClock(app);
   site.fault = FAULTS["is cut off"];
   await app.open("/settings");
   await expect(app.text("Not ready offline")).toBeVisible();
