@@ -27,6 +27,8 @@ const readCsv = async (database, kind) =>
     record_delimiter: "\r\n",
   });
 
+afterEach(() => setTimeZone("Europe/London"));
+
 test.each([
   ['Você disse "não", né', ""],
   ["One\nTwo\r\nThree", ""],
@@ -59,6 +61,18 @@ test("an empty export is a byte order mark and a header", async () => {
   expect(await exportText(database, "songs", "csv")).toBe(
     "\uFEFFtitle,artist,key,bpm,target_sec,target,tags,cue,notes\r\n",
   );
+});
+
+test.each([
+  ["2027-03-28T20:00:00-04:00", "2027-03-28 20:00"],
+  ["2027-03-29T00:00:00.000Z", "2027-03-29 02:00"],
+])("in Berlin, a gig at %s has the local time %s", async (eventAt, local) => {
+  setTimeZone("Europe/Berlin");
+  const { database, connection: sql } = await openTestDatabase();
+  await saveSetlist(sql, setDraft("Friday", [], { eventAt }), NOW);
+  expect(await readCsv(database, "sets")).toMatchObject([
+    { event_at: "2027-03-29T00:00:00.000Z", event_at_local: local },
+  ]);
 });
 
 describe("after a gig", () => {
@@ -113,10 +127,12 @@ describe("after a gig", () => {
   });
 
   test("history has recorded and effective times", async () => {
+    setTimeZone("Europe/Berlin");
     expect(await readCsv(database, "history")).toMatchObject([
       {
         set_name: "Friday",
         started_at: "2027-01-09T21:00:00.000Z",
+        started_at_local: "2027-01-09 22:00",
         status: "aborted",
         planned_sec: "240",
         actual_sec: "250",
